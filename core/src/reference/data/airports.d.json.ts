@@ -1,0 +1,4 @@
+import type { AirportRow } from '../rows.ts';
+
+declare const data: AirportRow[];
+export default data;
