@@ -1,0 +1,13 @@
+export * from './check.ts';
+export * from './checklist.ts';
+export * from './document.ts';
+export * from './entities.ts';
+export { type Envelope, envelopeSchema, id as idSchema } from './fields.ts';
+export * from './flight.ts';
+export * from './limits.ts';
+export * from './ordering.ts';
+export * from './photo.ts';
+export * from './refusal.ts';
+export * from './sign-in.ts';
+export * from './trip.ts';
+export * from './user.ts';
