@@ -1,0 +1,42 @@
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import { fastify, type FastifyInstance } from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+
+import { signedInOnly } from './auth/guard.ts';
+import { authRoutes } from './auth/routes.ts';
+import { acceptEmptyJson, answerError, validateWithZod } from './http/errors.ts';
+import { securityHeaders } from './http/headers.ts';
+import { healthRoutes } from './http/health.ts';
+import { loggerOptions } from './http/logging.ts';
+import { servePages } from './http/pages.ts';
+import type { Services } from './services.ts';
+import { sharingRoutes } from './sharing/routes.ts';
+import { syncRoutes } from './sync/routes.ts';
+
+export type { Services };
+
+export async function buildApp(services: Services): Promise<FastifyInstance> {
+  const app = fastify({
+    logger: loggerOptions(services),
+    trustProxy: services.trustedProxies?.length ? services.trustedProxies : false,
+    frameworkErrors: answerError,
+  });
+  app.setValidatorCompiler(validateWithZod);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  acceptEmptyJson(app);
+  await securityHeaders(app, services);
+  await app.register(cookie);
+  await app.register(compress, { globalDecompression: false });
+
+  await app.register(healthRoutes, services);
+  await app.register(authRoutes, services);
+  await app.register(sharingRoutes, services);
+  await app.register(async (owners) => {
+    signedInOnly(owners, services);
+    await owners.register(syncRoutes, services);
+  });
+  await servePages(app, services);
+  return app;
+}
