@@ -1,0 +1,3 @@
+export * from './filter.ts';
+export * from './firsts.ts';
+export * from './rows.ts';
