@@ -1,0 +1,4 @@
+import { realServices } from './src/real-services';
+import { startApp } from './src/start';
+
+startApp(realServices);

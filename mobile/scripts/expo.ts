@@ -1,0 +1,12 @@
+import { createRequire } from 'node:module';
+
+export const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+/** Keeps Expo's tools from calling its servers, downloading a debugger or advertising on the network. */
+export const EXPO_ENV: NodeJS.ProcessEnv = {
+  ...process.env,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};

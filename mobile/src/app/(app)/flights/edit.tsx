@@ -1,0 +1,1 @@
+export { FlightFormScreen as default } from '@/flights/form/flight-form-screen';

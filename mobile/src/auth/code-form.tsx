@@ -1,0 +1,85 @@
+import { CODE_DIGITS, CODE_RESEND_SECONDS } from '@godwit/core/records';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '@/api/services';
+import { signIn } from '@/api/session';
+import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { Column } from '@/components/stack';
+import { Text } from '@/components/text';
+import { TextField } from '@/components/text-field';
+import { useAction } from '@/components/use-action';
+import { FONTS, TYPE } from '@/theme/tokens';
+
+import { type Challenge, requestCode } from './challenge';
+
+type Props = { challenge: Challenge; confirm?: string; onSignedIn?: () => unknown };
+
+/** Takes the emailed code, and signs in as its last digit is typed. */
+export function CodeForm({ challenge: first, confirm = 'Sign in', onSignedIn }: Props): ReactNode {
+  const { serverUrl } = useServices();
+  const [{ email, challengeId }, setChallenge] = useState(first);
+  const [code, setCode] = useState('');
+  const [secondsToWait, setSecondsToWait] = useState(CODE_RESEND_SECONDS);
+
+  const check = useAction(async (digits: string) => {
+    await signIn(serverUrl, 'login', { challengeId, code: digits });
+    await onSignedIn?.();
+  });
+  const resend = useAction(async () => {
+    setChallenge(await requestCode(serverUrl, email));
+    setCode('');
+    setSecondsToWait(CODE_RESEND_SECONDS);
+  });
+
+  useEffect(() => {
+    const timer = setInterval(() => setSecondsToWait((seconds) => Math.max(0, seconds - 1)), 1000);
+    return () => clearInterval(timer);
+  }, []);
+
+  function type(text: string): void {
+    const digits = text.replace(/\D/g, '').slice(0, CODE_DIGITS);
+    setCode(digits);
+    if (digits.length === CODE_DIGITS && digits !== code) check.run(digits);
+  }
+
+  return (
+    <Column gap={16}>
+      <Text colour="secondary">
+        We sent {CODE_DIGITS} digits to <Text weight={600}>{email}</Text>. They work for 10 minutes.
+      </Text>
+      <TextField
+        label="Code"
+        value={code}
+        onChange={type}
+        error={check.error}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={() => check.run(code)}
+        style={styles.code}
+      />
+      <Button label={confirm} busy={check.busy} onPress={() => check.run(code)} />
+      {resend.error !== undefined && <Notice message={resend.error} />}
+      <Button
+        kind="text"
+        label={secondsToWait > 0 ? `Send a new code in ${secondsToWait} s` : 'Send a new code'}
+        disabled={secondsToWait > 0}
+        busy={resend.busy}
+        onPress={resend.run}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    height: 57,
+    paddingHorizontal: 4,
+    fontSize: TYPE.heading.fontSize,
+    fontFamily: FONTS[700],
+    letterSpacing: 10,
+    textAlign: 'center',
+  },
+});

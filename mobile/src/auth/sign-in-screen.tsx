@@ -1,0 +1,64 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '@/api/services';
+import { sendOwedLogout, useSession } from '@/api/session';
+import { Button } from '@/components/button';
+import { Logo } from '@/components/logo';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { Column } from '@/components/stack';
+import { Text } from '@/components/text';
+import { watchNetwork } from '@/device/network';
+
+import type { Challenge } from './challenge';
+import { CodeForm } from './code-form';
+import { EmailForm } from './email-form';
+import { ProviderButtons } from './provider-buttons';
+
+export function SignInScreen(): ReactNode {
+  const { serverUrl } = useServices();
+  const { lapsedEmail } = useSession();
+  const [challenge, setChallenge] = useState<Challenge>();
+
+  // A logout that fails here is still owed, and goes before the next sign-in.
+  useEffect(
+    () => watchNetwork((connected) => connected && sendOwedLogout(serverUrl).catch(() => undefined)),
+    [serverUrl],
+  );
+
+  return (
+    <Screen width="form" contentStyle={styles.centred}>
+      <Logo size={56} />
+      {challenge ? (
+        <>
+          <Text role="heading" size="heading">
+            Check your email
+          </Text>
+          <Column gap={4}>
+            <CodeForm challenge={challenge} />
+            <Button kind="text" label="Use another address" onPress={() => setChallenge(undefined)} />
+          </Column>
+        </>
+      ) : (
+        <>
+          <Column gap={8}>
+            <Text role="heading" size="hero">
+              Godwit
+            </Text>
+            <Text colour="secondary">Every flight, trip and travel document, with or without a signal.</Text>
+          </Column>
+          {lapsedEmail !== null && (
+            <Notice tone="primary" message="Sign in again to carry on. Your unsent changes are safe on this device." />
+          )}
+          <ProviderButtons />
+          <EmailForm initial={lapsedEmail ?? ''} onSent={setChallenge} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 24, paddingBottom: 48 },
+});

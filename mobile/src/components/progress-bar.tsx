@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { themedStyles } from '@/theme/theme';
+import { CORNERS } from '@/theme/tokens';
+
+/** `share` runs from 0 to 1. */
+export function ProgressBar({ share, label }: { share: number; label: string }): ReactNode {
+  const styles = useStyles();
+  const percent = Math.round(share * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  track: { height: 6, borderRadius: CORNERS.pill, backgroundColor: colours.divider },
+  fill: { height: 6, borderRadius: CORNERS.pill, backgroundColor: colours.primary },
+}));

@@ -1,0 +1,99 @@
+import { type KeyboardEvent, type ReactNode, use, useEffect } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { feel } from '@/device/haptics';
+import { TOUCH_SIZE } from '@/theme/tokens';
+
+import { Icon } from '../icon';
+import { ScrollerContext } from '../scroller';
+import type { SortableListProps } from './sortable.types';
+
+const MOVES = [
+  { name: 'ArrowUp', label: 'Move up' },
+  { name: 'ArrowDown', label: 'Move down' },
+];
+const STEPS: Record<string, number | undefined> = { ArrowUp: -1, ArrowDown: 1 };
+
+function Grip({ name, onStep }: { name: string; onStep: (step: number) => void }): ReactNode {
+  const keys = {
+    onKeyDown(event: KeyboardEvent): void {
+      const step = STEPS[event.key];
+      if (!step) return;
+      event.preventDefault();
+      onStep(step);
+    },
+  };
+  return (
+    <Sortable.Handle>
+      <View
+        accessible
+        role="button"
+        aria-label={`Reorder ${name}`}
+        aria-keyshortcuts="ArrowUp ArrowDown"
+        accessibilityActions={MOVES}
+        onAccessibilityAction={({ nativeEvent }) => onStep(STEPS[nativeEvent.actionName] ?? 0)}
+        {...(process.env.EXPO_OS === 'web' && keys)}
+        style={styles.grip}
+      >
+        <Icon name="menu" size={18} colour="outline" />
+      </View>
+    </Sortable.Handle>
+  );
+}
+
+export function DraggableList<T extends { id: string }>({
+  rows,
+  nameOf,
+  renderRow,
+  onMove,
+  gap = 0,
+}: SortableListProps<T>): ReactNode {
+  const scroller = use(ScrollerContext);
+  const scrollable = useAnimatedRef<ScrollView>();
+  useEffect(() => {
+    if (scroller) scrollable(scroller);
+  }, [scroller, scrollable]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <Sortable.Grid
+        columns={1}
+        rowGap={gap}
+        data={rows as T[]}
+        keyExtractor={({ id }) => id}
+        customHandle
+        scrollableRef={scroller ? scrollable : undefined}
+        dragActivationDelay={0}
+        activeItemScale={1.02}
+        inactiveItemOpacity={1}
+        itemEntering={null}
+        itemExiting={null}
+        overDrag="vertical"
+        onDragStart={() => feel('choice')}
+        onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && onMove(key, toIndex)}
+        renderItem={({ item, index }) =>
+          renderRow(
+            item,
+            <Grip name={nameOf(item)} onStep={(step) => rows[index + step] && onMove(item.id, index + step)} />,
+            index,
+          )
+        }
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flexGrow: 0 },
+  grip: {
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    outlineOffset: -4,
+    cursor: 'pointer',
+  },
+});

@@ -1,0 +1,1 @@
+export { DraggableList as SortableList } from './draggable-list';

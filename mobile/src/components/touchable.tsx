@@ -1,0 +1,32 @@
+import { type ReactNode, useState } from 'react';
+import { Pressable } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+
+import { feel } from '@/device/haptics';
+import { LONG_PRESS_MS } from '@/theme/tokens';
+
+import type { TouchableProps } from './touchable.types';
+
+const SPRING = { damping: 20, stiffness: 400, mass: 0.6 };
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+/** Everything that can be pressed is built on this. */
+export function Touchable({ style, activeStyle, shrink = 0.97, haptic, onPress, ...props }: TouchableProps): ReactNode {
+  const [pressed, setPressed] = useState(false);
+  const scale = useAnimatedStyle(() => ({ transform: [{ scale: withSpring(pressed ? shrink : 1, SPRING) }] }));
+  return (
+    <AnimatedPressable
+      role="button"
+      delayLongPress={LONG_PRESS_MS}
+      {...props}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      onPress={() => {
+        if (haptic) feel(haptic);
+        onPress?.();
+      }}
+      style={[style, pressed && activeStyle, scale]}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { KeyboardEvent, MouseEvent, ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { LONG_PRESS_MS } from '@/theme/tokens';
+
+import type { TouchableProps } from './touchable.types';
+
+/** Everything that can be pressed is built on this. */
+export function Touchable({
+  style,
+  activeStyle,
+  shrink = 0.97,
+  haptic: _haptic,
+  role = 'button',
+  onPress,
+  ...props
+}: TouchableProps): ReactNode {
+  const { onLongPress, disabled } = props;
+  const browserEvents = {
+    // react-native-web gives the space bar to buttons alone, not to checkboxes, switches or tabs.
+    onKeyDown(event: KeyboardEvent): void {
+      if (event.key !== ' ' || role === 'button' || disabled || event.target !== event.currentTarget) return;
+      event.preventDefault();
+      onPress?.();
+    },
+    onContextMenu(event: MouseEvent): void {
+      if (!onLongPress || event.defaultPrevented) return;
+      event.preventDefault();
+      onLongPress();
+    },
+  };
+  return (
+    <Pressable
+      role={role}
+      delayLongPress={LONG_PRESS_MS}
+      onPress={() => onPress?.()}
+      {...browserEvents}
+      {...props}
+      style={({ pressed, hovered }) => [
+        styles.eased,
+        style,
+        (pressed || hovered) && activeStyle,
+        pressed && { transform: [{ scale: shrink }] },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  eased: { transitionProperty: 'transform, opacity', transitionDuration: '120ms', userSelect: 'none' },
+});

@@ -1,0 +1,2 @@
+/** The main action, a choice, a deletion about to happen, and a job done. */
+export type Haptic = 'action' | 'choice' | 'warning' | 'success';

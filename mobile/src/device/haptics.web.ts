@@ -1,0 +1,4 @@
+import type { Haptic } from './haptics.types';
+
+/** Browsers stay still. */
+export function feel(_haptic: Haptic): void {}

@@ -1,0 +1,116 @@
+import type { Leg } from '@godwit/core/flights';
+import { formatDateRange, formatOrdinal } from '@godwit/core/format';
+import { focusOf, isOnMap, isPolar, mapOf } from '@godwit/core/map';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/button';
+import { RowGroup } from '@/components/card';
+import { IconButton } from '@/components/icon-button';
+import { ListRow } from '@/components/list-row';
+import { MapView } from '@/components/map/map-view';
+import { Notice } from '@/components/notice';
+import { columnStyle } from '@/components/screen';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { attempt } from '@/components/toast';
+import { useData } from '@/data/context';
+import { useLog } from '@/data/log';
+import { useRecord } from '@/data/records';
+import { useSyncState } from '@/data/syncing';
+import { themedStyles } from '@/theme/theme';
+
+import { deleteFlight, editFlight, FOLLOW_UP_ACTIONS, followUp } from './actions';
+import { countFlights } from './route-screen';
+import { Ticket } from './ticket';
+
+const MAP_HEIGHT = 300;
+const OVERLAP = 44;
+
+/** A flight's map, ticket and actions. Without `onBack` it is a pane beside a list. */
+export function FlightDetails({ leg, onBack }: { leg: Leg; onBack?: () => void }): ReactNode {
+  const styles = useStyles();
+  const data = useData();
+  const { top, bottom } = useSafeAreaInsets();
+  const { legs, today } = useLog();
+  const { flight, from, to, route } = leg;
+  const trip = useRecord('trips', flight.tripId);
+  const refusal = useSyncState(
+    ({ queue }) => queue.find((entry) => entry.refusal && entry.record.id === flight.id)?.refusal,
+  );
+
+  const model = mapOf(flight.date > today ? { flown: [], upcoming: [leg] } : { flown: [leg], upcoming: [] });
+  const onRoute = legs.filter((other) => other.route === route);
+  const nth = onRoute.findIndex((other) => other.flight.id === flight.id) + 1;
+  const [main, ...lesser] = FOLLOW_UP_ACTIONS;
+
+  return (
+    <View style={styles.page}>
+      <ScrollView contentContainerStyle={{ paddingBottom: bottom + 32 }}>
+        <View style={{ height: MAP_HEIGHT + top }}>
+          <MapView
+            still
+            label={`The route from ${from.city} to ${to.city}`}
+            model={{ ...model, countries: new Set() }}
+            focus={focusOf(model)}
+            focusKey={route}
+            shape={isOnMap(leg) && isPolar(leg) ? 'globe' : 'flat'}
+            inset={{ top: top + 56, bottom: OVERLAP }}
+          />
+        </View>
+        <Column gap={12} style={[columnStyle('form'), styles.content]}>
+          <Ticket leg={leg} />
+          {refusal && <Notice message={`This flight couldn’t sync. ${refusal.message}`} />}
+          <RowGroup>
+            <ListRow
+              icon="repeat"
+              title={`Your ${nth > 1 ? formatOrdinal(nth) : 'first'} flight on this route`}
+              detail={nth < onRoute.length ? `In all: ${countFlights(onRoute, today)}` : undefined}
+              onPress={onRoute.length > 1 ? () => router.push(`/routes/${route}`) : undefined}
+            />
+            {trip && (
+              <ListRow
+                icon="briefcase"
+                title={trip.name}
+                detail={formatDateRange(trip.startDate, trip.endDate)}
+                onPress={() => router.push(`/trips/${trip.id}`)}
+              />
+            )}
+          </RowGroup>
+          {flight.notes !== null && (
+            <Text selectable size="label" colour="secondary" style={styles.notes}>
+              {flight.notes}
+            </Text>
+          )}
+          <Button kind="outlined" label={main.label} icon={main.icon} onPress={() => followUp(main.kind, leg)} />
+          <Row wrap style={styles.lesser}>
+            {lesser.map(({ kind, label, icon }) => (
+              <Button key={kind} kind="text" label={label} icon={icon} onPress={() => followUp(kind, leg)} />
+            ))}
+          </Row>
+        </Column>
+      </ScrollView>
+      <Row gap={8} style={[styles.buttons, { top: top + 16 }]}>
+        {onBack && <IconButton kind="glass" icon="chevron-left" label="Back" onPress={onBack} style={styles.back} />}
+        <IconButton kind="glass" icon="edit-2" label="Edit flight" onPress={() => editFlight(leg)} />
+        <IconButton
+          kind="glass"
+          icon="trash-2"
+          label="Delete flight"
+          onPress={() => attempt(async () => (await deleteFlight(data, leg)) && onBack?.())}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  page: { flex: 1, backgroundColor: colours.page },
+  content: { marginTop: -OVERLAP },
+  notes: { padding: 4 },
+  lesser: { justifyContent: 'space-evenly' },
+  buttons: { position: 'absolute', left: 20, right: 20, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  back: { marginRight: 'auto' },
+}));

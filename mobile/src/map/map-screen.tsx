@@ -1,0 +1,145 @@
+import { filterLog, type Log } from '@godwit/core/flights';
+import { formatCount } from '@godwit/core/format';
+import { focusOf, isLit, mapOf, type Selection } from '@godwit/core/map';
+import { applyFilter, type FlightFilter, isFiltering } from '@godwit/core/timeline';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Fab } from '@/components/fab';
+import { MapView } from '@/components/map/map-view';
+import type { MapHandle } from '@/components/map/map-view.types';
+import { Row } from '@/components/stack';
+import { useLog } from '@/data/log';
+import { useRecord } from '@/data/records';
+import { addFlight, openFlight } from '@/flights/actions';
+import { NoFlights } from '@/flights/no-flights';
+import { useIsAtLeast, useIsWideBrowser } from '@/theme/layout';
+import { themedStyles } from '@/theme/theme';
+
+import { findAirport } from './airport-finder';
+import { FilterPills } from './filter-pills';
+import { MapButtons, useShape } from './map-buttons';
+import { SelectionPanel } from './selection-panel';
+import { TotalsPanel } from './totals-panel';
+import { useReplay } from './use-replay';
+import { YearBars } from './year-bars';
+
+const PILLS_HEIGHT = 60;
+const PANEL_HEIGHT = 150;
+/** The share of all visits that the map opens on. A far-off trip or two is left for the person to pan to. */
+const HOME_SHARE = { narrow: 0.9, wide: 0.97 };
+
+const chosenFlights = (log: Log, selection: Selection | undefined): Log =>
+  filterLog(log, (leg) => isLit({ id: leg.route, from: leg.from, to: leg.to }, selection));
+
+export function MapScreen(): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const wide = useIsAtLeast('tablet');
+  const hasSidebar = useIsWideBrowser();
+  const shape = useShape();
+  const map = useRef<MapHandle>(null);
+  const log = useLog();
+  const { search, year, airline, cabin, trip: tripId } = useLocalSearchParams<FlightFilter>();
+  const trip = useRecord('trips', tripId)?.id;
+  const [picked, setPicked] = useState<Selection>();
+  // The airport that was last searched for, which the map moves to.
+  const [sought, setSought] = useState<Selection & { turn: number }>();
+
+  const filter = { search, year, airline, cabin, trip };
+  const shown = applyFilter(log, filter);
+  const model = mapOf(shown);
+  const replay = useReplay(shown.flown);
+  const chosen = picked && chosenFlights(shown, picked);
+  const selection = chosen?.legs.length ? picked : undefined;
+  const focus =
+    chosen && selection === sought
+      ? focusOf(mapOf(chosen))
+      : focusOf(model, isFiltering(filter) ? 1 : HOME_SHARE[wide ? 'wide' : 'narrow']);
+  const empty = log.legs.length === 0;
+
+  const changeFilter = (change: FlightFilter): void => router.setParams(change);
+
+  function select(next: Selection | undefined): void {
+    const { legs } = chosenFlights(shown, next);
+    if (next?.kind === 'route' && legs.length === 1) openFlight(legs[0]);
+    else setPicked(next);
+  }
+
+  function seek(id: number): void {
+    const airport = { kind: 'airport', id, turn: (sought?.turn ?? 0) + 1 } as const;
+    setPicked(airport);
+    setSought(airport);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <MapView
+        ref={map}
+        label={`Map of ${formatCount(model.routes.length, 'route')} between ${formatCount(model.airports.length, 'airport')}`}
+        model={replay.moment?.model ?? model}
+        focus={focus}
+        focusKey={JSON.stringify([filter, sought?.turn, model.airports.length])}
+        inset={{ top: top + PILLS_HEIGHT, bottom: empty && !wide ? 2.6 * PANEL_HEIGHT : PANEL_HEIGHT }}
+        shape={shape}
+        playing={replay.playing}
+        selection={selection}
+        onSelect={select}
+      />
+      {empty ? (
+        <ScrollView style={[styles.panels, styles.panel, styles.firstRun]}>
+          <NoFlights />
+        </ScrollView>
+      ) : (
+        <>
+          <View style={[styles.pills, { top }]}>
+            <FilterPills log={log} filter={filter} onChange={changeFilter} />
+          </View>
+          <MapButtons
+            style={{ position: 'absolute', top: top + 14, right: 16 }}
+            onZoom={(ratio) => map.current?.zoomBy(ratio)}
+            onFind={() => findAirport({ airports: model.airports, onPick: seek })}
+          />
+          <Row gap={12} align="flex-end" style={[styles.panels, styles.apart]}>
+            {(wide || !selection) && (
+              <View style={wide ? styles.panel : styles.whole}>
+                <TotalsPanel flown={shown.flown} replay={replay}>
+                  <YearBars
+                    flown={applyFilter(log, { search, airline, cabin, trip }).flown}
+                    chosen={year}
+                    onChoose={(next) => changeFilter({ year: next })}
+                  />
+                </TotalsPanel>
+              </View>
+            )}
+            {selection && chosen && (
+              <View style={wide ? styles.panel : styles.whole}>
+                <SelectionPanel
+                  selection={selection}
+                  legs={chosen.legs}
+                  log={shown}
+                  onClose={() => setPicked(undefined)}
+                />
+              </View>
+            )}
+          </Row>
+          {!hasSidebar && !selection && (
+            <Fab label="Add flight" bottom={wide ? undefined : PANEL_HEIGHT + 12} onPress={addFlight} />
+          )}
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  screen: { flex: 1, backgroundColor: colours.page },
+  pills: { position: 'absolute', left: 0, right: 60, pointerEvents: 'box-none' },
+  panels: { position: 'absolute', left: 12, right: 12, bottom: 12, pointerEvents: 'box-none' },
+  panel: { flex: 1, maxWidth: 400 },
+  whole: { flex: 1 },
+  apart: { justifyContent: 'space-between' },
+  firstRun: { maxHeight: '94%', borderRadius: 20, boxShadow: colours.floatShadow },
+}));

@@ -1,0 +1,46 @@
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useIsWideBrowser } from '@/theme/layout';
+import { themedStyles } from '@/theme/theme';
+
+import { SectionLink } from './section-link';
+import { useSections } from './sections';
+import { TabPage } from './tab-page';
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const sections = useSections();
+  if (useIsWideBrowser()) return null;
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {sections.map((section) => (
+        <SectionLink
+          key={section.route}
+          section={section}
+          current={state.routes[state.index].name === section.route}
+          labelSize="tag"
+          onPress={() => navigation.navigate(section.route)}
+          style={styles.tab}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function TabsLayout(): ReactNode {
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colours.divider, backgroundColor: colours.card },
+  tab: { flex: 1, minHeight: 60, gap: 3, alignItems: 'center', justifyContent: 'center', outlineOffset: -2 },
+}));
