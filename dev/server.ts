@@ -1,0 +1,60 @@
+// The server's dev entry point: the real app, handed a mailer that prints and the sample traveller's provider.
+import { createHash } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+
+import { buildApp } from '@godwit/server';
+import { createKeyring } from '@godwit/server/crypto/keyring';
+import { migrate } from '@godwit/server/db/migrate';
+import { openDatabase } from '@godwit/server/db/pool';
+import { limitsSchema } from '@godwit/server/settings';
+import type { FastifyInstance } from 'fastify';
+import { createProxyServer } from 'http-proxy-3';
+
+import { createDatabase, dropDatabase } from './postgres.ts';
+import { sampleIdToken, sampleProvider } from './sample-provider.ts';
+import { terminalMailer } from './terminal-mailer.ts';
+
+const MASTER_KEY = Buffer.from('a key for development, not secret').subarray(0, 32);
+const MEDIA_DIR = fileURLToPath(new URL('.media', import.meta.url));
+// Each checkout has its own.
+const DATABASE = `godwit_dev_${createHash('sha256')
+  .update(import.meta.url)
+  .digest('hex')
+  .slice(0, 8)}`;
+
+export async function resetDevData(): Promise<void> {
+  await dropDatabase(DATABASE);
+  await rm(MEDIA_DIR, { recursive: true, force: true });
+}
+
+/** Whatever is not the API goes to Metro, so that the app and the API share one address, as in production. */
+function passPagesTo(app: FastifyInstance, metroUrl: string): void {
+  const metro = createProxyServer({ target: metroUrl });
+  metro.on('error', (_error, _request, response) => response.destroy());
+  app.get('/*', (request, reply) => {
+    reply.hijack();
+    metro.web(request.raw, reply.raw);
+  });
+  app.server.on('upgrade', (request, socket, head) => metro.ws(request, socket, head));
+}
+
+export async function buildDevServer(publicUrl: string, metroUrl: string): Promise<FastifyInstance> {
+  const db = openDatabase(await createDatabase(DATABASE));
+  await migrate(db);
+  const app = await buildApp({
+    db,
+    keyring: createKeyring(MASTER_KEY),
+    mailer: terminalMailer,
+    providers: [sampleProvider],
+    publicUrl,
+    limits: limitsSchema.parse(process.env),
+    log: { level: 'warn', stream: process.stdout },
+  });
+  app.addHook('onClose', () => db.end());
+  app.post<{ Body: { nonce: string } }>('/dev/sample-id-token', async ({ body }) => ({
+    idToken: await sampleIdToken(body.nonce),
+  }));
+  passPagesTo(app, metroUrl);
+  return app;
+}
