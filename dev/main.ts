@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
+import { buildSharedPage } from '../server/page/build.ts';
 import { pageIsReady, startMetro } from './metro.ts';
 import { freePort } from './ports.ts';
 import { seedSampleTraveller } from './sample/seed.ts';
@@ -26,6 +27,7 @@ async function start(): Promise<void> {
   const [serverUrl, metroUrl] = [`http://${lan ? lanAddress() : 'localhost'}:${port}`, `http://localhost:${metroPort}`];
 
   if (reset) await resetDevData();
+  await buildSharedPage();
   const app = await buildDevServer(serverUrl, metroUrl);
   await app.listen({ host: lan ? '0.0.0.0' : 'localhost', port });
 

@@ -1,6 +1,9 @@
 import { build } from 'esbuild';
 
 import manifest from './package.json';
+import { buildSharedPage } from './page/build.ts';
+
+await buildSharedPage();
 
 // Core is TypeScript source, so it is bundled in. Everything else is loaded from node_modules.
 await build({

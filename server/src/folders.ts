@@ -4,4 +4,5 @@ import { fileURLToPath } from 'node:url';
 const beside = (path: string): string => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 export const MIGRATIONS_DIR = beside('migrations');
+export const SHARED_PAGE_DIR = beside('dist/page');
 export const WEB_APP_DIR = beside('../mobile/dist');

@@ -1,4 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
+import fastifyStatic from '@fastify/static';
 import {
   idSchema,
   RefusedError,
@@ -11,8 +12,10 @@ import {
 import { z } from 'zod';
 
 import { sessionOf, signedInOnly } from '../auth/guard.ts';
+import { SHARED_PAGE_DIR } from '../folders.ts';
 import type { Routes } from '../http/routes.ts';
-import { addItem, editItem, readSharedList, setSharing } from './shared-lists.ts';
+import { ASSETS_PATH, LIST_PAGE, PAGE_HEADERS, REVOKED_PAGE } from './page.ts';
+import { addItem, editItem, findByToken, readSharedList, setSharing } from './shared-lists.ts';
 
 const TOO_FAST = {
   code: 'rate_limited',
@@ -55,6 +58,18 @@ const visitorRoutes: Routes = async (app, services) => {
     keyGenerator: (request) => `${isRead(request)} ${request.ip}`,
     errorResponseBuilder: () => new RefusedError(TOO_FAST, 429),
   });
+
+  app.get(
+    '/s/:token',
+    { schema: { summary: 'The page of a shared list', params: list } },
+    async ({ params }, reply) => {
+      const shared = await findByToken(services, params.token);
+      return reply
+        .headers(PAGE_HEADERS)
+        .status(shared ? 200 : 404)
+        .send(shared ? LIST_PAGE : REVOKED_PAGE);
+    },
+  );
 
   app.get(
     '/s/:token/items',
@@ -114,4 +129,10 @@ const visitorRoutes: Routes = async (app, services) => {
 export const sharingRoutes: Routes = async (app, services) => {
   await app.register(ownerRoutes, services);
   await app.register(visitorRoutes, services);
+  await app.register(fastifyStatic, {
+    root: SHARED_PAGE_DIR,
+    prefix: ASSETS_PATH,
+    decorateReply: false,
+    suppressWarning: true,
+  });
 };

@@ -35,16 +35,19 @@ export function setSharing(
   });
 }
 
-async function findByToken({ db }: Services, token: string): Promise<Found> {
-  const found =
-    TOKEN.test(token) &&
-    (await firstRow<Found>(db, {
-      name: 'find-shared-list',
-      text: `select c.id, c.user_id, c.name,
+export async function findByToken({ db }: Services, token: string): Promise<Found | undefined> {
+  if (!TOKEN.test(token)) return undefined;
+  return firstRow<Found>(db, {
+    name: 'find-shared-list',
+    text: `select c.id, c.user_id, c.name,
                (select md5(concat(c.synced_at, max(i.synced_at), count(*))) from items i where i.user_id = c.user_id and i.checklist_id = c.id) as version
              from checklists c where c.share_token = $1 and c.share_enabled`,
-      values: [token],
-    }));
+    values: [token],
+  });
+}
+
+async function openByToken(services: Services, token: string): Promise<Found> {
+  const found = await findByToken(services, token);
   if (!found) throw notShared();
   return found;
 }
@@ -55,7 +58,7 @@ export async function readSharedList(
   token: string,
   has?: string,
 ): Promise<{ version: string; list?: SharedList }> {
-  const { id, user_id: userId, name, version: hash } = await findByToken(services, token);
+  const { id, user_id: userId, name, version: hash } = await openByToken(services, token);
   const version = `W/"${hash}"`;
   if (version === has) return { version };
   const { rows: items } = await services.db.query<SharedList['items'][number]>(
@@ -70,7 +73,7 @@ async function asVisitor(
   token: string,
   work: (writer: Writer, checklist: Checklist) => Promise<Item>,
 ): Promise<Item> {
-  const { id, user_id: userId } = await findByToken(services, token);
+  const { id, user_id: userId } = await openByToken(services, token);
   return writeAs(services, userId, async (writer) => {
     // The link may have been revoked while this waited for the lock.
     const [checklist] = await writer.find('checklists', [id]);

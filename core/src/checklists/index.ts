@@ -1,0 +1,3 @@
+export * from './lines.ts';
+export * from './progress.ts';
+export * from './starters.ts';
