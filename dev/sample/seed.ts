@@ -3,11 +3,13 @@ import type { SignedIn } from '@godwit/core/records';
 
 import { type ApiClient, apiClient } from '../api-client.ts';
 import { sampleIdToken, sampleProvider } from '../sample-provider.ts';
+import { seedChecklists } from './checklists.ts';
 import { seedFlights } from './flights.ts';
 
 /** Fills an account with the sample history. Dates are counted from today, so that there is always something coming up. */
 export async function seedSample(api: ApiClient, today: string): Promise<void> {
   await seedFlights(api, today);
+  await seedChecklists(api);
 }
 
 /** Signs the sample traveller in and, the first time, gives them their history. */

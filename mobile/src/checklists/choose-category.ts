@@ -1,0 +1,45 @@
+import { groupByCategory } from '@godwit/core/checklists';
+import { itemSchema, RefusedError, refusalFrom } from '@godwit/core/records';
+
+import { showMenu } from '@/components/menu';
+import { askForText } from '@/components/questions';
+
+type Category = string | null;
+
+/** Offers the categories that these lines already use, none, or a new one. */
+export function chooseCategory(
+  lines: readonly { category: Category }[],
+  chosen: Category,
+  onChoose: (category: Category) => unknown,
+): void {
+  function create(typed: string): unknown {
+    const { data, error } = itemSchema.shape.category.safeParse(typed);
+    if (error) throw new RefusedError(refusalFrom(error));
+    return onChoose(data);
+  }
+  const categories = groupByCategory([...lines, { category: chosen }, { category: null }]).map(
+    ({ category }) => category,
+  );
+  showMenu({
+    title: 'Choose a category',
+    actions: [
+      ...categories.map((category) => ({
+        label: category ?? 'No category',
+        selected: category === chosen,
+        onPress: () => onChoose(category),
+      })),
+      {
+        label: 'New category',
+        icon: 'plus',
+        onPress: () =>
+          askForText({
+            title: 'New category',
+            label: 'Name',
+            placeholder: 'Clothes',
+            confirm: 'Use category',
+            onSave: create,
+          }),
+      },
+    ],
+  });
+}
