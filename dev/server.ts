@@ -7,6 +7,7 @@ import { buildApp } from '@godwit/server';
 import { createKeyring } from '@godwit/server/crypto/keyring';
 import { migrate } from '@godwit/server/db/migrate';
 import { openDatabase } from '@godwit/server/db/pool';
+import { openMediaFolder } from '@godwit/server/media/folder';
 import { limitsSchema } from '@godwit/server/settings';
 import type { FastifyInstance } from 'fastify';
 import { createProxyServer } from 'http-proxy-3';
@@ -46,6 +47,7 @@ export async function buildDevServer(publicUrl: string, metroUrl: string): Promi
     db,
     keyring: createKeyring(MASTER_KEY),
     mailer: terminalMailer,
+    media: await openMediaFolder(MEDIA_DIR),
     providers: [sampleProvider],
     publicUrl,
     limits: limitsSchema.parse(process.env),

@@ -206,3 +206,14 @@ create table items (
 );
 create index on items (user_id, synced_at);
 create index on items (user_id, checklist_id) where checklist_id is not null;
+
+-- The files that photos and documents name. Anything else in the media folder is swept away.
+create table files (
+  path text primary key,
+  user_id uuid not null references accounts on delete cascade,
+  entity text not null,
+  record_id uuid not null,
+  mime text not null,
+  bytes integer not null
+);
+create index on files (user_id, record_id) include (bytes);

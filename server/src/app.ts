@@ -10,6 +10,7 @@ import { securityHeaders } from './http/headers.ts';
 import { healthRoutes } from './http/health.ts';
 import { loggerOptions } from './http/logging.ts';
 import { servePages } from './http/pages.ts';
+import { mediaRoutes } from './media/routes.ts';
 import type { Services } from './services.ts';
 import { sharingRoutes } from './sharing/routes.ts';
 import { syncRoutes } from './sync/routes.ts';
@@ -21,6 +22,8 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     logger: loggerOptions(services),
     trustProxy: services.trustedProxies?.length ? services.trustedProxies : false,
     frameworkErrors: answerError,
+    // A file's name holds two ids.
+    routerOptions: { maxParamLength: 200 },
   });
   app.setValidatorCompiler(validateWithZod);
   app.setSerializerCompiler(serializerCompiler);
@@ -36,6 +39,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   await app.register(async (owners) => {
     signedInOnly(owners, services);
     await owners.register(syncRoutes, services);
+    await owners.register(mediaRoutes, services);
   });
   await servePages(app, services);
   return app;

@@ -5,6 +5,7 @@ import { migrate } from './db/migrate.ts';
 import { openDatabase } from './db/pool.ts';
 import { WEB_APP_DIR } from './folders.ts';
 import { smtpMailer } from './mail/smtp.ts';
+import { openMediaFolder } from './media/folder.ts';
 import { readSettings } from './settings.ts';
 
 async function start(): Promise<void> {
@@ -18,6 +19,7 @@ async function start(): Promise<void> {
     db,
     keyring,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    media: await openMediaFolder(settings.MEDIA_DIR),
     providers: configuredProviders(settings),
     publicUrl: settings.PUBLIC_URL,
     limits: settings,

@@ -2,6 +2,7 @@ import type { IdProvider } from './auth/providers.ts';
 import type { Keyring } from './crypto/keyring.ts';
 import type { Database } from './db/pool.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { MediaStore } from './media/store.ts';
 import type { Limits } from './settings.ts';
 
 /** Everything that the app is built from. */
@@ -9,6 +10,7 @@ export type Services = {
   db: Database;
   keyring: Keyring;
   mailer: Mailer;
+  media: MediaStore;
   providers: IdProvider[];
   publicUrl: string;
   limits: Limits;

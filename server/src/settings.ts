@@ -21,6 +21,7 @@ export const masterKeySchema = z
 /** The limits that an operator may change. */
 export const limitsSchema = z.object({
   SIGN_INS_PER_IP_HOUR: count.default(100),
+  STORAGE_MB_PER_ACCOUNT: count.default(5120),
   SHARED_READS_PER_IP_MINUTE: count.default(600),
   SHARED_WRITES_PER_IP_MINUTE: count.default(120),
 });

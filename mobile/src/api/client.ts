@@ -1,8 +1,10 @@
 import { SESSION_HEADER } from '@godwit/core/records';
-import { AxiosError, type AxiosInstance, create } from 'axios';
+import { type AxiosInstance, create } from 'axios';
 import type { z } from 'zod';
 
 import { tokenVault } from '@/device/token-vault';
+
+import { notOurServer } from './errors';
 
 const TIMEOUT_MS = 30_000;
 
@@ -16,7 +18,6 @@ export async function callAuth<T>(serverUrl: string, route: string, body: object
   const headers = tokenVault.usesCookie ? { [SESSION_HEADER]: 'cookie' } : {};
   const { data } = await openClient(serverUrl).post<unknown>(`/auth/${route}`, body, { headers });
   const parsed = reply.safeParse(data);
-  if (!parsed.success)
-    throw new AxiosError('Something else answered in the server’s place.', AxiosError.ERR_BAD_RESPONSE);
+  if (!parsed.success) throw notOurServer();
   return parsed.data;
 }

@@ -1,5 +1,10 @@
 import { RefusedError, refusalSchema } from '@godwit/core/records';
-import { isAxiosError } from 'axios';
+import { AxiosError, isAxiosError } from 'axios';
+
+/** For a reply that isn't what our server sends, such as a hotel's Wi-Fi page. It counts as no reply. */
+export function notOurServer(): AxiosError {
+  return new AxiosError('Something else answered in the server’s place.', AxiosError.ERR_BAD_RESPONSE);
+}
 
 /** The server's reason, if a failed request was answered in our error format and not by something in between. */
 export function refusalIn(error: unknown): RefusedError | undefined {

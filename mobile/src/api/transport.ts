@@ -3,7 +3,7 @@ import type { AxiosInstance, AxiosResponse } from 'axios';
 
 import { refusalIn } from './errors';
 
-const WORTH_RETRYING = [401, 408, 429];
+export const WORTH_RETRYING = [401, 408, 429];
 
 async function bodyOf(request: Promise<AxiosResponse<unknown>>): Promise<unknown> {
   try {

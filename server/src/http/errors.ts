@@ -11,6 +11,15 @@ export function signedOut(): RefusedError {
   return new RefusedError({ code: 'signed_out', message: 'Sign in again to carry on.' }, 401);
 }
 
+export function malformed(message: string): RefusedError {
+  return new RefusedError({ code: 'bad_request', message });
+}
+
+/** Something that the server relies on has failed. `cause` is logged, and never sent. */
+export function unavailable(code: string, message: string, cause: unknown): RefusedError {
+  return Object.assign(new RefusedError({ code, message }, 503), { cause });
+}
+
 export const validateWithZod: FastifySchemaCompiler<z.ZodType> =
   ({ schema }) =>
   (data) => {
@@ -32,7 +41,7 @@ function asRefusal(error: FastifyError | Error): RefusedError {
 
 export function answerError(error: FastifyError | Error, request: FastifyRequest, reply: FastifyReply): void {
   const { status, refusal } = asRefusal(error);
-  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (status >= 500) request.log.error({ err: error.cause ?? error }, 'request failed');
   void reply
     .status(status)
     .type('application/json')

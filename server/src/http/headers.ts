@@ -15,6 +15,8 @@ export async function securityHeaders(app: FastifyInstance, { publicUrl }: Servi
         imgSrc: ["'self'", 'data:', 'blob:'],
         connectSrc: ["'self'", 'blob:'],
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // The HEIC decoder starts its worker from a blob.
+        workerSrc: ["'self'", 'blob:'],
         fontSrc: ["'self'", 'data:'],
         styleSrc: ["'self'", "'unsafe-inline'"],
         upgradeInsecureRequests: secure ? [] : null,

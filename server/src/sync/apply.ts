@@ -23,11 +23,14 @@ export type Outcome = AnyRecord | RefusedError;
 
 type Table = Map<string, AnyRecord>;
 
+const keepsFile = (edited: AnyRecord, stored: AnyRecord | undefined): boolean =>
+  edited.fileId === undefined || edited.fileId === stored?.fileId;
+
 /** The server's own fields that follow from a person's edit. */
 const FOLLOW_EDIT: Partial<Record<Entity, (edited: AnyRecord, stored: AnyRecord | undefined) => object | undefined>> = {
   items: () => ({ updatedBy: 'owner' }),
-  photos: (edited, stored) => (edited.fileId === stored?.fileId ? undefined : RULES.photos.serverFields),
-  documents: (edited, stored) => (edited.fileId === stored?.fileId ? undefined : RULES.documents.serverFields),
+  photos: (edited, stored) => (keepsFile(edited, stored) ? undefined : RULES.photos.serverFields),
+  documents: (edited, stored) => (keepsFile(edited, stored) ? undefined : RULES.documents.serverFields),
 };
 
 const byId = (records: AnyRecord[]): Table => new Map(records.map((record) => [record.id, record]));
@@ -58,6 +61,8 @@ function check(userId: string, unchecked: Unchecked): Change {
       field: 'deletedAt',
     });
   }
+  // Removing a file can't be undone, so it takes an explicit null.
+  if ((unchecked.record as AnyRecord).fileId === undefined) delete record.fileId;
   return { entity, record };
 }
 
@@ -71,7 +76,7 @@ function rowAfter({ entity, record }: Change, stored: AnyRecord | undefined, par
   const { deleteIsFinal, serverFields, parent: link } = RULES[entity];
   if (record.deletedAt && deleteIsFinal) return blanked(entity, record);
 
-  const start = stored ?? { ...(record.deletedAt ? blanked(entity, record) : undefined), ...serverFields };
+  const start = stored ?? { ...blanked(entity, record), ...serverFields };
   const row = { ...start, ...record, ...FOLLOW_EDIT[entity]?.(record, stored) };
   const parentId = parentIdOf({ entity, record });
   if (!link || !parentId) return row;

@@ -8,6 +8,7 @@ import type { AnyRecord, Entity, Records } from '@godwit/core/records';
 import type { Keyring } from '../crypto/keyring.ts';
 import { firstRow, type Sql, transaction } from '../db/pool.ts';
 import { signedOut } from '../http/errors.ts';
+import { releaseFiles, removeUnnamed } from '../media/ledger.ts';
 import type { Services } from '../services.ts';
 import { sealFields, unsealFields } from './sealed-fields.ts';
 import { selectRecords, upsertRecords } from './tables.ts';
@@ -16,6 +17,8 @@ export type Writer = {
   /** The transaction that holds the lock. */
   sql: Sql;
   userId: string;
+  /** The paths of the files that these writes have left without a record. */
+  released: string[];
   /** The person's records whose id, or other id field, is one of `ids`. Deleted ones are included. */
   find: <E extends Entity>(entity: E, ids: string[], field?: string) => Promise<Records[E][]>;
   /** Writes whole records, each id once, and gives them back stamped. */
@@ -35,11 +38,13 @@ export async function writeWithin<T>(
   );
   if (!account) throw signedOut();
   const key = keyring.unwrap(userId, account.data_key);
+  const released: string[] = [];
   let clock = account.clock;
 
   const result = await work({
     sql,
     userId,
+    released,
     async find<E extends Entity>(entity: E, ids: string[], field = 'id') {
       const records = await selectRecords(sql, entity, userId, field, ids);
       return records.map((record) => unsealFields(key, entity, record) as Records[E]);
@@ -55,6 +60,7 @@ export async function writeWithin<T>(
           entity,
           stamped.map((record) => sealFields(key, entity, record)),
         );
+      released.push(...(await releaseFiles(sql, userId, entity, stamped)));
       return stamped;
     },
   });
@@ -62,11 +68,19 @@ export async function writeWithin<T>(
   return result;
 }
 
-/** Runs `work` in one transaction, under the person's lock. */
-export function writeAs<T>(
-  { db, keyring }: Services,
+/** Runs `work` in one transaction, under the person's lock. Files that it released go once it has committed. */
+export async function writeAs<T>(
+  services: Pick<Services, 'db' | 'keyring' | 'media'>,
   userId: string,
   work: (writer: Writer) => Promise<T>,
 ): Promise<T> {
-  return transaction(db, (sql) => writeWithin(sql, keyring, userId, work));
+  const { result, released } = await transaction(services.db, (sql) =>
+    writeWithin(sql, services.keyring, userId, async (writer) => ({
+      result: await work(writer),
+      released: writer.released,
+    })),
+  );
+  // The write stands either way. A file that won't go now is left for the sweep.
+  await removeUnnamed(services, userId, released).catch(() => undefined);
+  return result;
 }

@@ -1,0 +1,4 @@
+export * from './check.ts';
+export * from './refs.ts';
+export * from './sizes.ts';
+export * from './transfers.ts';

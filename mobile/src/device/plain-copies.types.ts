@@ -1,0 +1,15 @@
+import type { Bytes, FileMime } from '@godwit/core/files';
+
+export type PlainCopy = {
+  uri: string;
+  /** The copy as FormData takes it on this platform. */
+  formPart: Blob;
+  discard: () => void;
+};
+
+/** Unsealed copies of files, for viewers and uploads that can't take bytes. */
+export type PlainCopies = {
+  make: (bytes: Bytes, mime: FileMime) => PlainCopy;
+  /** Removes whatever an earlier launch left behind. */
+  clear: () => void;
+};

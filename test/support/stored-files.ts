@@ -1,0 +1,37 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { uploadFile } from '../../dev/upload.ts';
+
+/** Bytes that pass for a PDF, of exactly this size. */
+export const pdfBytes = (size = 2000, text = '') =>
+  Buffer.concat([Buffer.from(`%PDF-1.7\n${text}`), randomBytes(size)], size);
+
+export async function saveDocument(api, fields = {}) {
+  return (await api.save('documents', { type: 'visa', title: 'Kenya eTA', fileId: randomUUID(), ...fields }))[0];
+}
+
+export async function saveDocumentWithFile(api, bytes = pdfBytes(), fields = {}) {
+  const document = await saveDocument(api, fields);
+  return { document, bytes, path: await uploadFile(api, 'documents', document, bytes) };
+}
+
+export async function download(api, path) {
+  return Buffer.from(await (await api.call('GET', `/media/${path}`)).arrayBuffer());
+}
+
+/** Every file under a folder. */
+export function filesIn(folder) {
+  const entries = readdirSync(folder, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
+}
+
+export const bytesIn = (folder) => Buffer.concat(filesIn(folder).map((path) => readFileSync(path)));
+
+/** Every row of every table, as text. */
+export async function everyRow(db) {
+  const { rows: tables } = await db.query("select tablename from pg_tables where schemaname = 'public'");
+  const union = tables.map(({ tablename }) => `select '${tablename}' || t::text as line from ${tablename} t`);
+  return (await db.query(union.join(' union all '))).rows.map(({ line }) => line).join('\n');
+}
