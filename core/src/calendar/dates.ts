@@ -5,6 +5,12 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+// Asking the system for an offset is slow, so answers are kept by spans of time. Since 1940 no zone has changed its
+// clocks twice within one, so a span that starts and ends on the same offset has it throughout.
+const SPAN_MS = 6 * DAY_MS;
+const MOST_SPANS_KEPT = 4000;
+const spanOffsets = new Map<string, Map<number, number>>();
+
 export function utcDate(ms: number): string {
   return new Date(ms).toISOString().slice(0, 10);
 }
@@ -26,9 +32,21 @@ export function yearOf(date: string): number {
   return Number(date.slice(0, 4));
 }
 
+const askOffset = (zone: string, ms: number): number => Math.round(tzOffset(zone, new Date(ms)) * MINUTE_MS);
+
+function offsetAsSpanStarts(zone: string, span: number): number {
+  let offsets = spanOffsets.get(zone);
+  if (!offsets || offsets.size > MOST_SPANS_KEPT) spanOffsets.set(zone, (offsets = new Map()));
+  let offset = offsets.get(span);
+  if (offset === undefined) offsets.set(span, (offset = askOffset(zone, span * SPAN_MS)));
+  return offset;
+}
+
 /** A zone's distance from UTC in milliseconds. NaN when this device doesn't know the zone. */
 export function zoneOffset(zone: string, ms: number): number {
-  return Math.round(tzOffset(zone, new Date(ms)) * MINUTE_MS);
+  const span = Math.floor(ms / SPAN_MS);
+  const offset = offsetAsSpanStarts(zone, span);
+  return offset === offsetAsSpanStarts(zone, span + 1) ? offset : askOffset(zone, ms);
 }
 
 /** A clock time in a zone, as an instant. A repeated time means its first occurrence; a skipped time moves forward. */

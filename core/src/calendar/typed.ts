@@ -57,7 +57,7 @@ export function readTypedDate(typed: string, today: string): RoughDate | undefin
   const nearby = NEARBY_DAYS.get(text);
   if (nearby !== undefined) return { date: addDays(today, nearby), precision: 'day' };
 
-  const bare = text.replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/, '').replace(/(\d)(st|nd|rd|th)\b/, '$1');
+  const bare = text.replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/, '').replace(/(\d)(st|nd|rd|th)( of)?\b/, '$1');
   const parts: string[] = bare.match(/\d+|[a-z]+/g) ?? [];
   const isYear = (part: string): boolean => /^\d{4}$/.test(part);
   if (parts.length === 0 || parts.length > 3) return undefined;
