@@ -1,0 +1,90 @@
+import { formatCount, formatNumber, inUnits } from '@godwit/core/format';
+import { lapsOfTheEarth, totalsOf } from '@godwit/core/stats';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card, Divider } from '@/components/card';
+import { type Figure, Figures } from '@/components/figures';
+import { MapView } from '@/components/map/map-view';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { useUnits } from '@/data/units';
+import { useIsAtLeast } from '@/theme/layout';
+import { CORNERS } from '@/theme/tokens';
+
+import { figuresOf } from './figures-of';
+import { routeMapOf } from './route-map';
+import type { Scope } from './scope';
+
+// The narrowest screen that has room for all five figures, and what each one that runs to thousands adds.
+const ONE_LINE = { width: 370, perThousands: 30 };
+
+type Props = Pick<Scope, 'legs' | 'year'>;
+
+function RouteMap({ legs, year }: Props): ReactNode {
+  return (
+    <View style={styles.map}>
+      <MapView
+        still
+        label="These flights on a map"
+        {...routeMapOf(legs)}
+        focusKey={`${year} ${legs.length}`}
+        shape="flat"
+      />
+    </View>
+  );
+}
+
+/** On one line where they fit. Otherwise three to a line, so that no figure is left by itself. */
+function Counts({ figures }: { figures: Figure[] }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const long = figures.filter(([value]) => value >= 1000).length;
+  if (width / fontScale >= ONE_LINE.width + long * ONE_LINE.perThousands) return <Figures figures={figures} />;
+  return (
+    <Row wrap style={styles.thirds}>
+      {figures.map((figure) => (
+        <View key={figure[1]} style={styles.third}>
+          <Figures figures={[figure]} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+export function TotalsCard({ legs, year }: Props): ReactNode {
+  const units = useUnits();
+  const wide = useIsAtLeast('split');
+  const totals = totalsOf(legs);
+  return (
+    <Card role="region" aria-label="Totals" style={styles.card}>
+      <Column grow gap={16} style={[styles.totals, wide && styles.roomy]}>
+        <Column gap={4}>
+          <Text size="hero" colour="primary">
+            {formatNumber(inUnits(totals.distanceKm, units))}
+            <Text size="title" colour="primary">{` ${units}`}</Text>
+          </Text>
+          <Text size="label" colour="secondary">
+            {lapsOfTheEarth(totals.distanceKm)}
+          </Text>
+        </Column>
+        <Divider />
+        <Counts figures={figuresOf(totals)} />
+        {totals.estimated > 0 && (
+          <Text size="detail" colour="secondary">
+            {`Hours are estimated for ${formatCount(totals.estimated, 'flight')} with no times.`}
+          </Text>
+        )}
+      </Column>
+      {wide && <RouteMap legs={legs} year={year} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', borderRadius: CORNERS.lead },
+  totals: { padding: 20, justifyContent: 'center' },
+  thirds: { rowGap: 12 },
+  third: { minWidth: '33%', paddingRight: 8 },
+  roomy: { padding: 32 },
+  map: { width: '56%', minHeight: 320, margin: 8, borderRadius: CORNERS.card, overflow: 'hidden' },
+});
