@@ -1,0 +1,98 @@
+import { formatCount } from '@godwit/core/format';
+import { type Answers, planImport } from '@godwit/core/import';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ActionBar } from '@/components/action-bar';
+import { Button } from '@/components/button';
+import { goBack, InnerHeader } from '@/components/header';
+import { IconButton } from '@/components/icon-button';
+import { ProgressBar } from '@/components/progress-bar';
+import { columnStyle, Screen } from '@/components/screen';
+import { Column } from '@/components/stack';
+import { useAction } from '@/components/use-action';
+import { useData } from '@/data/context';
+import { useRecords } from '@/data/records';
+import { useIsFirstPullPending } from '@/data/syncing';
+
+import { ColumnMatcher } from './column-matcher';
+import { ImportQuestions } from './import-questions';
+import { ImportSummary } from './import-summary';
+import { saveImport } from './last-import';
+import { reviewItemsOf, ReviewRow } from './review-list';
+import type { Reading } from './use-reading';
+
+type Props = {
+  reading: Reading;
+  progress: number | undefined;
+  onAnswer: (more: Answers) => void;
+  onChoose: () => void;
+};
+
+/** Accounts for every row of a file before any of it is saved. */
+export function ImportPreview({ reading, progress, onAnswer, onChoose }: Props): ReactNode {
+  const { file, log, answers } = reading;
+  const data = useData();
+  // Until the log has arrived on this device, its flights would look new.
+  const waitsForLog = useIsFirstPullPending();
+  const [wanted, setWanted] = useState<readonly number[]>([]);
+  const { run, busy, error } = useAction(async (rows: Reading['log']['rows']) => {
+    await saveImport(data, file.name, rows);
+    router.dismissTo('/');
+  });
+
+  // The comparison stands still while saving, or the file would be matched against itself.
+  const flights = useRecords('flights');
+  const [compared, setCompared] = useState(flights);
+  if (!busy && compared !== flights) setCompared(flights);
+  const plan = planImport(log.rows, compared);
+  const chosen = [...plan.fresh, ...plan.near.map(({ row }) => row).filter(({ line }) => wanted.includes(line))];
+
+  const isOpen =
+    (log.dateQuestion && !answers.dateOrder) || (log.travellers && !answers.traveller) || log.table?.complete === false;
+  const header = (
+    <InnerHeader title="Import" subtitle={file.name} onBack={() => goBack('/more')}>
+      <IconButton icon="folder" label="Choose another file" disabled={busy} onPress={onChoose} />
+    </InnerHeader>
+  );
+  const footer = !isOpen && (
+    <ActionBar error={error}>
+      {progress !== undefined && <ProgressBar share={progress} label="Reading the file" />}
+      <Button
+        label={chosen.length > 0 ? `Import ${formatCount(chosen.length, 'flight')}` : 'Nothing new to import'}
+        disabled={chosen.length === 0 || progress !== undefined}
+        busy={busy || waitsForLog}
+        onPress={() => run(chosen)}
+      />
+    </ActionBar>
+  );
+  return (
+    <Screen scroll={false} header={header} footer={footer}>
+      <FlashList
+        data={isOpen ? [] : reviewItemsOf(reading, plan.near, wanted)}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <Column gap={16} style={columnStyle()}>
+            <ImportQuestions log={log} answers={answers} onAnswer={onAnswer} />
+            {!isOpen && <ImportSummary log={log} plan={plan} />}
+            {log.table && <ColumnMatcher table={log.table} onChange={(columns) => onAnswer({ columns })} />}
+          </Column>
+        }
+        renderItem={({ item }) => (
+          <ReviewRow
+            item={item}
+            onPickAirport={(written, id) => onAnswer({ airports: { [written]: id } })}
+            onWant={(line, wants) => setWanted(wants ? [...wanted, line] : wanted.filter((other) => other !== line))}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: 8, paddingBottom: 24 } });
