@@ -4,11 +4,8 @@ import { rm } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
 import { buildApp } from '@godwit/server';
-import { createKeyring } from '@godwit/server/crypto/keyring';
-import { migrate } from '@godwit/server/db/migrate';
-import { openDatabase } from '@godwit/server/db/pool';
-import { openMediaFolder } from '@godwit/server/media/folder';
 import { limitsSchema } from '@godwit/server/settings';
+import { openStores } from '@godwit/server/stores';
 import type { FastifyInstance } from 'fastify';
 import { createProxyServer } from 'http-proxy-3';
 
@@ -41,19 +38,16 @@ function passPagesTo(app: FastifyInstance, metroUrl: string): void {
 }
 
 export async function buildDevServer(publicUrl: string, metroUrl: string): Promise<FastifyInstance> {
-  const db = openDatabase(await createDatabase(DATABASE));
-  await migrate(db);
+  const stores = await openStores({ DATABASE_URL: await createDatabase(DATABASE), MASTER_KEY, MEDIA_DIR });
   const app = await buildApp({
-    db,
-    keyring: createKeyring(MASTER_KEY),
+    ...stores,
     mailer: terminalMailer,
-    media: await openMediaFolder(MEDIA_DIR),
     providers: [sampleProvider],
     publicUrl,
     limits: limitsSchema.parse(process.env),
     log: { level: 'warn', stream: process.stdout },
   });
-  app.addHook('onClose', () => db.end());
+  app.addHook('onClose', () => stores.db.end());
   app.post<{ Body: { nonce: string } }>('/dev/sample-id-token', async ({ body }) => ({
     idToken: await sampleIdToken(body.nonce),
   }));

@@ -7,7 +7,7 @@ await buildSharedPage();
 
 // Core is TypeScript source, so it is bundled in. Everything else is loaded from node_modules.
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/admin.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

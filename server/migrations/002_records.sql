@@ -217,3 +217,6 @@ create table files (
   bytes integer not null
 );
 create index on files (user_id, record_id) include (bytes);
+
+-- Deleted accounts whose files have yet to be removed. No other folder is ever swept away whole.
+create table folders_to_remove (user_id uuid primary key);

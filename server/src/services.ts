@@ -5,12 +5,12 @@ import type { Mailer } from './mail/mailer.ts';
 import type { MediaStore } from './media/store.ts';
 import type { Limits } from './settings.ts';
 
+/** Where everything is kept, and the key to it. */
+export type Stores = { db: Database; keyring: Keyring; media: MediaStore };
+
 /** Everything that the app is built from. */
-export type Services = {
-  db: Database;
-  keyring: Keyring;
+export type Services = Stores & {
   mailer: Mailer;
-  media: MediaStore;
   providers: IdProvider[];
   publicUrl: string;
   limits: Limits;

@@ -13,7 +13,7 @@ const list = z
   );
 const count = z.coerce.number().int().positive();
 
-export const masterKeySchema = z
+const masterKeySchema = z
   .base64('Give 32 random bytes in base64: openssl rand -base64 32')
   .transform((text) => Buffer.from(text, 'base64'))
   .refine((key) => key.length === KEY_BYTES, 'Give exactly 32 bytes: openssl rand -base64 32');
@@ -51,9 +51,18 @@ const settingsSchema = limitsSchema.extend({
 export type Limits = z.output<typeof limitsSchema>;
 export type Settings = z.output<typeof settingsSchema>;
 
-export function readSettings(env: NodeJS.ProcessEnv): Settings {
-  const result = settingsSchema.safeParse(env);
+function read<T>(schema: z.ZodType<T>, env: NodeJS.ProcessEnv): T {
+  // A blank setting is one that was left out. An empty HOST would otherwise listen on every address.
+  const result = schema.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value !== '')));
   if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`);
   throw new Error(['These settings are missing or wrong:', ...problems].join('\n'));
+}
+
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  return read(settingsSchema, env);
+}
+
+export function readNewMasterKey(env: NodeJS.ProcessEnv): Buffer {
+  return read(z.object({ NEW_MASTER_KEY: masterKeySchema }), env).NEW_MASTER_KEY;
 }

@@ -29,7 +29,10 @@ export function mimeOf(bytes: Uint8Array): FileMime | undefined {
   return FILE_MIMES.find((mime) => FILE_TYPES[mime].signature.test(start));
 }
 
-export function checkFileType(found: string | undefined): FileMime {
+export function checkFileType(found: string | undefined, name = ''): FileMime {
+  if (/\.pdf$/i.test(name) && found !== 'application/pdf') {
+    throw refused('file_type', 'That file is named as a PDF, but isn’t one. Choose another.', 415);
+  }
   const mime = FILE_MIMES.find((known) => known === found);
   if (!mime) throw refused('file_type', 'That isn’t a PDF or a picture. Choose a PDF, JPEG, PNG or WebP file.', 415);
   return mime;

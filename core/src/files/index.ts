@@ -1,3 +1,4 @@
+export * from './base64.ts';
 export * from './check.ts';
 export * from './refs.ts';
 export * from './sizes.ts';

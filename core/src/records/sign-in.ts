@@ -5,6 +5,8 @@ import { userSchema } from './user.ts';
 
 export const CODE_DIGITS = 8;
 export const CODE_RESEND_SECONDS = 30;
+/** How long a sign-in counts as proof of who is holding the device. */
+export const FRESH_SIGN_IN_MS = 10 * 60_000;
 /** The browser build sends this header with the value `cookie`, and gets its refresh token as an HttpOnly cookie. */
 export const SESSION_HEADER = 'x-godwit-session';
 

@@ -12,3 +12,16 @@ export const userSchema = z.object({
 });
 
 export type User = Envelope & z.output<typeof userSchema> & { email: string; createdAt: string };
+
+export const accountSummarySchema = z.object({
+  storageBytes: z.number(),
+  storageLimitBytes: z.number(),
+  otherDevices: z.int(),
+  /** The names of the sign-in providers that are linked to it. */
+  providers: z.array(z.string()),
+});
+
+export type AccountSummary = z.output<typeof accountSummarySchema>;
+
+/** The code of the refusal that a call gives when it needs a fresher sign-in. */
+export const SIGN_IN_AGAIN = 'sign_in_again';

@@ -1,9 +1,9 @@
 import { randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
 
 import { CODE_DIGITS, CODE_RESEND_SECONDS, RefusedError } from '@godwit/core/records';
-import type { FastifyBaseLogger } from 'fastify';
 
 import { firstRow, transaction } from '../db/pool.ts';
+import { unavailable } from '../http/errors.ts';
 import type { Mail } from '../mail/mailer.ts';
 import type { Services } from '../services.ts';
 import { type Allowance, refund, spend } from './counters.ts';
@@ -39,7 +39,7 @@ async function storeCode({ db, keyring }: Services, id: string, email: string, c
 }
 
 /** Mails a code and gives its challenge id. Nothing here depends on whether the address has an account. */
-export async function sendCode(services: Services, email: string, ip: string, log: FastifyBaseLogger): Promise<string> {
+export async function sendCode(services: Services, email: string, ip: string): Promise<string> {
   const id = randomUUID();
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
   const allowances: Allowance[] = [
@@ -55,10 +55,15 @@ export async function sendCode(services: Services, email: string, ip: string, lo
   } catch (error) {
     await services.db.query('delete from sign_in_codes where id = $1', [id]);
     if (error instanceof RefusedError) throw error;
-    log.error({ err: error }, 'a sign-in code was not sent');
-    throw new RefusedError(
-      { code: 'mail_failed', message: 'We couldn’t send the email. Check the address, and try again in a moment.' },
-      503,
+    // Trying while the mail server is down must not lock the address out once it is back.
+    await refund(
+      services,
+      allowances.filter(({ of }) => of.includes(email)),
+    );
+    throw unavailable(
+      'mail_failed',
+      'We couldn’t send the email. Check the address, and try again in a moment.',
+      error,
     );
   }
 }

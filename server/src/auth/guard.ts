@@ -11,6 +11,9 @@ export function bearerToken(request: FastifyRequest): string | undefined {
 /** Refuses every route of a scope to anyone without a live access token, before the body is read. */
 export function signedInOnly(scope: FastifyInstance, services: Services): void {
   scope.decorateRequest('session', null);
+  scope.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ accessToken: [] }] };
+  });
   scope.addHook('onRequest', async (request) => {
     const token = bearerToken(request);
     const session = token && (await findSession(services, token));

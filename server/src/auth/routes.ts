@@ -1,3 +1,4 @@
+import rateLimit from '@fastify/rate-limit';
 import {
   codeRequestSchema,
   loginSchema,
@@ -25,6 +26,9 @@ const response = { 200: signedInSchema };
 
 // Another site can't make a browser send a custom header, so the cookie counts only beside one.
 const wantsCookie = (request: FastifyRequest): boolean => request.headers[SESSION_HEADER] === 'cookie';
+
+// One IPv6 connection holds a whole /64 of addresses, so they count as one.
+const networkOf = (ip: string): string => rateLimit.normalizeIP(ip);
 
 function refreshTokenOf(request: FastifyRequest, body: z.output<typeof refreshBody>): string | undefined {
   return body?.refreshToken ?? (wantsCookie(request) ? request.cookies[COOKIE] : undefined);
@@ -54,14 +58,14 @@ export const authRoutes: Routes = async (app, services) => {
         response: { 200: z.object({ challengeId: z.string() }) },
       },
     },
-    async ({ body, ip, log }) => ({ challengeId: await sendCode(services, body.email, ip, log) }),
+    async ({ body, ip }) => ({ challengeId: await sendCode(services, body.email, networkOf(ip)) }),
   );
 
   app.post(
     '/auth/login',
     { schema: { summary: 'Sign in with a code', body: loginSchema, response } },
     async ({ body, ip }, reply) => {
-      const email = await redeemCode(services, body.challengeId, body.code, ip);
+      const email = await redeemCode(services, body.challengeId, body.code, networkOf(ip));
       return signedIn(reply, await startSession(services, await accountFor(services, email)));
     },
   );
@@ -69,7 +73,7 @@ export const authRoutes: Routes = async (app, services) => {
   app.post(
     '/auth/nonce',
     { schema: { summary: 'Get a nonce for a social sign-in', response: { 200: z.object({ nonce: z.string() }) } } },
-    async ({ ip }) => ({ nonce: await issueNonce(services, ip) }),
+    async ({ ip }) => ({ nonce: await issueNonce(services, networkOf(ip)) }),
   );
 
   app.post(

@@ -86,3 +86,12 @@ export function findSession({ db }: Services, accessToken: string): Promise<Sess
     values: [hashToken(accessToken)],
   });
 }
+
+export async function countOtherSessions({ db }: Services, { id, userId }: Session): Promise<number> {
+  const query = 'select from sessions where user_id = $1 and id <> $2 and expires_at > now()';
+  return (await db.query(query, [userId, id])).rows.length;
+}
+
+export async function endOtherSessions({ db }: Services, { id, userId }: Session): Promise<void> {
+  await db.query('delete from sessions where user_id = $1 and id <> $2', [userId, id]);
+}

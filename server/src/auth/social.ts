@@ -4,6 +4,7 @@ import type { z } from 'zod';
 
 import { hashToken, randomToken } from '../crypto/tokens.ts';
 import { firstRow } from '../db/pool.ts';
+import { unavailable } from '../http/errors.ts';
 import type { Services } from '../services.ts';
 import { accountFor } from './accounts.ts';
 import { spend } from './counters.ts';
@@ -41,7 +42,8 @@ async function verifiedClaims({ keys, issuers, audiences }: IdProvider, idToken:
     };
     return (await jwtVerify(idToken, keys, rules)).payload;
   } catch (error) {
-    throw error instanceof errors.JOSEError && !(error instanceof errors.JWKSTimeout) ? notAccepted() : error;
+    if (error instanceof errors.JOSEError && !(error instanceof errors.JWKSTimeout)) throw notAccepted();
+    throw unavailable('provider_failed', 'We can’t check that sign-in just now. Use an emailed code instead.', error);
   }
 }
 
@@ -101,4 +103,9 @@ export async function accountForIdToken(services: Services, login: SocialLogin):
     userId,
   ]);
   return userId;
+}
+
+export async function providersOf({ db }: Services, userId: string): Promise<string[]> {
+  const query = 'select distinct provider from identities where user_id = $1 order by 1';
+  return (await db.query<{ provider: string }>(query, [userId])).rows.map(({ provider }) => provider);
 }

@@ -3,12 +3,16 @@ import { type FileEntity, type FileMime, PATH_FIELDS } from '@godwit/core/files'
 import type { AnyRecord, Entity } from '@godwit/core/records';
 
 import { firstRow, type Sql, transaction } from '../db/pool.ts';
-import type { Services } from '../services.ts';
+import type { Stores } from '../services.ts';
 
 export type StoredFile = { path: string; mime: FileMime; bytes: number };
 
 export function findFile(sql: Sql, userId: string, path: string): Promise<StoredFile | undefined> {
   return firstRow(sql, 'select path, mime, bytes from files where user_id = $1 and path = $2', [userId, path]);
+}
+
+export async function listFiles(sql: Sql, userId: string): Promise<StoredFile[]> {
+  return (await sql.query<StoredFile>('select path, mime, bytes from files where user_id = $1', [userId])).rows;
 }
 
 export async function enterFile(sql: Sql, entity: Entity, record: AnyRecord, file: StoredFile): Promise<void> {
@@ -37,11 +41,7 @@ export async function releaseFiles(sql: Sql, userId: string, entity: Entity, rec
 }
 
 /** Removes from the store those of a person's paths that no record names. */
-export async function removeUnnamed(
-  { db, media }: Pick<Services, 'db' | 'media'>,
-  userId: string,
-  paths: string[],
-): Promise<void> {
+export async function removeUnnamed({ db, media }: Stores, userId: string, paths: string[]): Promise<void> {
   if (paths.length === 0) return;
   await transaction(db, async (sql) => {
     await sql.query('select from accounts where id = $1 for no key update', [userId]);

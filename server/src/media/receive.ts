@@ -45,7 +45,7 @@ const cannotStore = (cause: unknown): Promise<never> =>
   );
 
 /** Passes a file on, and fills in `found`. It throws at the end if the file can't be kept. */
-async function* inspected(file: MultipartFile['file'], found: Partial<StoredFile>): AsyncGenerator<Buffer> {
+async function* inspected({ file, filename }: MultipartFile, found: Partial<StoredFile>): AsyncGenerator<Buffer> {
   const start: Buffer[] = [];
   let bytes = 0;
   try {
@@ -60,7 +60,7 @@ async function* inspected(file: MultipartFile['file'], found: Partial<StoredFile
   // The parser stops at the limit without an error.
   checkFileSize(file.truncated ? Infinity : bytes);
   const type = await fileTypeFromBuffer(Buffer.concat(start)).catch(() => undefined);
-  Object.assign(found, { bytes, mime: checkFileType(type?.mime) });
+  Object.assign(found, { bytes, mime: checkFileType(type?.mime, filename) });
 }
 
 function withFile(record: AnyRecord | undefined, upload: Upload, { path, mime }: StoredFile): AnyRecord {
@@ -107,7 +107,7 @@ export async function receiveFile(
   services: Services,
   { userId, wrappedKey }: Session,
   upload: Upload,
-  contents: MultipartFile['file'],
+  contents: MultipartFile,
 ): Promise<string> {
   const path = `${userId}/${[upload.entity, upload.recordId, upload.fileId, upload.kind].join('_')}`;
   const file: Partial<StoredFile> = { path };

@@ -32,6 +32,7 @@ export const mediaRoutes: Routes = async (app, services) => {
       schema: {
         summary: 'Upload a photo’s or a document’s file',
         consumes: ['multipart/form-data'],
+        described: { body: z.object({ ...uploadSchema.shape, file: z.file() }) },
         response: { 200: z.object({ path: z.string() }) },
       },
     },
@@ -41,7 +42,7 @@ export const mediaRoutes: Routes = async (app, services) => {
       const part = await request.file().catch(() => undefined);
       if (!part) throw malformed('Send a multipart form that ends with the file.');
       try {
-        return { path: await receiveFile(services, sessionOf(request), fieldsBefore(part), part.file) };
+        return { path: await receiveFile(services, sessionOf(request), fieldsBefore(part), part) };
       } finally {
         // Many clients read no answer until all that they are sending has been taken.
         request.raw.unpipe().resume();

@@ -1,4 +1,5 @@
-import { ENTITIES, envelopeSchema, idSchema, LIMITS, RefusedError } from '@godwit/core/records';
+import { ENTITIES, envelopeSchema, idSchema, LIMITS, RefusedError, refusalSchema, RULES } from '@godwit/core/records';
+import { pageSchema } from '@godwit/core/sync';
 import { z } from 'zod';
 
 import { sessionOf } from '../auth/guard.ts';
@@ -24,38 +25,50 @@ const pushBody = z.object({
     .max(LIMITS.changesPerPush, `Send up to ${LIMITS.changesPerPush} changes at once.`),
 });
 
-export const syncRoutes: Routes = async (app, services) => {
-  app.get(
-    '/sync',
-    { schema: { summary: 'Pull the changes since a cursor', querystring: pullQuery } },
-    async (request, reply) => {
-      const { since, limit } = request.query;
-      return reply
-        .type('application/json')
-        .send(await pullPage(services, sessionOf(request), since || THE_BEGINNING, limit));
-    },
-  );
+const anyRecord = envelopeSchema.extend({ updatedAt: z.iso.datetime(), deletedAt: z.iso.datetime().nullish() }).loose();
+const changes = z.array(z.object({ entity: z.enum(ENTITIES), record: anyRecord }));
+const results = z.array(z.union([z.object({ record: anyRecord }), z.object({ error: refusalSchema })]));
 
-  app.post(
-    '/sync',
-    { bodyLimit: PUSH_BYTES, schema: { summary: 'Write many records, in order', body: pushBody } },
-    async (request) => {
-      const outcomes = await writeAs(services, sessionOf(request).userId, (writer) =>
-        applyChanges(writer, request.body.changes),
-      );
-      return {
-        results: outcomes.map((outcome) =>
-          outcome instanceof RefusedError ? { error: outcome.refusal } : { record: outcome },
-        ),
-      };
-    },
-  );
+const pull = {
+  summary: 'Pull the changes since a cursor',
+  querystring: pullQuery,
+  described: { response: { 200: pageSchema.extend({ changes }) } },
+};
+
+const push = {
+  summary: 'Write many records, in order',
+  body: pushBody,
+  described: { body: z.object({ changes }), response: { 200: z.object({ results }) } },
+};
+
+export const syncRoutes: Routes = async (app, services) => {
+  app.get('/sync', { schema: pull }, async (request, reply) => {
+    const { since, limit } = request.query;
+    return reply
+      .type('application/json')
+      .send(await pullPage(services, sessionOf(request), since || THE_BEGINNING, limit));
+  });
+
+  app.post('/sync', { bodyLimit: PUSH_BYTES, schema: push }, async (request) => {
+    const outcomes = await writeAs(services, sessionOf(request).userId, (writer) =>
+      applyChanges(writer, request.body.changes),
+    );
+    return {
+      results: outcomes.map((outcome) =>
+        outcome instanceof RefusedError ? { error: outcome.refusal } : { record: outcome },
+      ),
+    };
+  });
 
   for (const entity of ENTITIES) {
     const schema = {
       summary: `Write one of your ${entity}`,
       params: z.object({ id: idSchema }),
       body: z.looseObject({ id: idSchema.optional() }),
+      described: {
+        body: z.object({ ...envelopeSchema.omit({ id: true }).shape, ...RULES[entity].schema.shape }),
+        response: { 200: anyRecord },
+      },
     };
     app.put(`/${entity}/:id`, { schema }, async (request) => {
       const { id } = request.params;

@@ -9,7 +9,7 @@ import type { Keyring } from '../crypto/keyring.ts';
 import { firstRow, type Sql, transaction } from '../db/pool.ts';
 import { signedOut } from '../http/errors.ts';
 import { releaseFiles, removeUnnamed } from '../media/ledger.ts';
-import type { Services } from '../services.ts';
+import type { Stores } from '../services.ts';
 import { sealFields, unsealFields } from './sealed-fields.ts';
 import { selectRecords, upsertRecords } from './tables.ts';
 
@@ -69,18 +69,14 @@ export async function writeWithin<T>(
 }
 
 /** Runs `work` in one transaction, under the person's lock. Files that it released go once it has committed. */
-export async function writeAs<T>(
-  services: Pick<Services, 'db' | 'keyring' | 'media'>,
-  userId: string,
-  work: (writer: Writer) => Promise<T>,
-): Promise<T> {
-  const { result, released } = await transaction(services.db, (sql) =>
-    writeWithin(sql, services.keyring, userId, async (writer) => ({
+export async function writeAs<T>(stores: Stores, userId: string, work: (writer: Writer) => Promise<T>): Promise<T> {
+  const { result, released } = await transaction(stores.db, (sql) =>
+    writeWithin(sql, stores.keyring, userId, async (writer) => ({
       result: await work(writer),
       released: writer.released,
     })),
   );
   // The write stands either way. A file that won't go now is left for the sweep.
-  await removeUnnamed(services, userId, released).catch(() => undefined);
+  await removeUnnamed(stores, userId, released).catch(() => undefined);
   return result;
 }
