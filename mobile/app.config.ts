@@ -3,6 +3,16 @@ import type { ExpoConfig } from 'expo/config';
 const NAVY = '#2B5A8C';
 const APP_ID = process.env.APP_ID ?? 'app.godwit';
 const CAMERA_REASON = 'Godwit uses the camera to scan boarding passes and to take trip and document photos.';
+const PHOTOS_REASON =
+  'Godwit adds the pictures that you choose to a trip or a document, and pins trip photos where they were taken.';
+const FACE_ID_REASON = 'Godwit uses Face ID to unlock your travel documents.';
+
+const usesAppleSignIn = process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true';
+// Google returns to the app through a scheme that is its iOS client id backwards.
+const iosUrlScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
+const googleSignIn: ExpoConfig['plugins'] = iosUrlScheme
+  ? [['@react-native-google-signin/google-signin', { iosUrlScheme }]]
+  : [];
 
 const mapKeys = {
   androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
@@ -17,9 +27,12 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, usesAppleSignIn },
   android: {
     package: APP_ID,
+    permissions: ['android.permission.ACCESS_MEDIA_LOCATION'],
+    // Libraries ask for these for features that Godwit doesn't use.
+    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES', 'android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/mark.png', monochromeImage: './assets/mark.png', backgroundColor: NAVY },
   },
   web: { bundler: 'metro', output: 'single', lang: 'en-GB' },
@@ -31,7 +44,13 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: NAVY }],
     ['expo-camera', { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      { photosPermission: PHOTOS_REASON, cameraPermission: CAMERA_REASON, microphonePermission: false },
+    ],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
     ['react-native-maps', mapKeys],
+    ...googleSignIn,
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
   extra: {

@@ -4,6 +4,13 @@ import { cp } from 'node:fs/promises';
 const FILES: Record<string, string> = {
   'zxing_reader.wasm': 'zxing-wasm/dist/reader/zxing_reader.wasm',
   'pdf.worker.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
+  // For scanned pages, colour profiles, ticks and symbols, and Chinese, Japanese and Korean text.
+  'pdf/jbig2.wasm': 'pdfjs-dist/wasm/jbig2.wasm',
+  'pdf/openjpeg.wasm': 'pdfjs-dist/wasm/openjpeg.wasm',
+  'pdf/qcms_bg.wasm': 'pdfjs-dist/wasm/qcms_bg.wasm',
+  'pdf/FoxitDingbats.pfb': 'pdfjs-dist/standard_fonts/FoxitDingbats.pfb',
+  'pdf/FoxitSymbol.pfb': 'pdfjs-dist/standard_fonts/FoxitSymbol.pfb',
+  'pdf/cmaps': 'pdfjs-dist/cmaps',
 };
 
 /** Our own server serves these, so that no library falls back to a public CDN. */

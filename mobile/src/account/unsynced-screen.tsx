@@ -32,6 +32,7 @@ function editorOf({ entity, record: { id, deletedAt } }: Queued): Href | undefin
   if (deletedAt) return undefined;
   const editors: Partial<Record<typeof entity, Href>> = {
     flights: { pathname: '/flights/edit', params: { id } },
+    documents: { pathname: '/documents/edit', params: { id } },
   };
   return editors[entity];
 }

@@ -1,10 +1,12 @@
-import { createContext, use } from 'react';
+import { type ComponentType, createContext, use } from 'react';
 
 /** A way to sign in that gives an OpenID token. */
 export type SignInProvider = {
   /** The name that the server knows it by. */
   name: string;
   label: string;
+  /** For a provider that must be offered with its own button. */
+  OwnButton?: ComponentType<{ onPress: () => void }>;
   /** Resolves to nothing when the person cancels. */
   getIdToken: (nonce: string) => Promise<{ idToken: string; name?: string } | undefined>;
 };

@@ -1,11 +1,11 @@
 // Who is signed in on this device. It is remembered on disk, so the app opens with no network.
-import { type SignedIn, signedInSchema } from '@godwit/core/records';
+import { FRESH_SIGN_IN_MS, type SignedIn, signedInSchema } from '@godwit/core/records';
 import { z } from 'zod';
 
 import { createRemembered } from '@/device/remembered';
 import { tokenVault } from '@/device/token-vault';
 
-import { callAuth } from './client';
+import { callAuth, openClient } from './client';
 import { refusalIn } from './errors';
 
 type Session = {
@@ -14,6 +14,7 @@ type Session = {
   lapsedEmail: string | null;
   /** Set from signing out until the server has heard of it. */
   owesLogout: boolean;
+  signedInAt?: number;
 };
 
 export const useSession = createRemembered<Session>('session', { user: null, lapsedEmail: null, owesLogout: false });
@@ -28,9 +29,21 @@ export async function sendOwedLogout(serverUrl: string): Promise<void> {
 
 export async function signIn(serverUrl: string, route: 'login' | 'social', proof: object): Promise<void> {
   await sendOwedLogout(serverUrl);
+  const earlier = await tokenVault.read();
   const { user, ...tokens } = await callAuth(serverUrl, route, proof, signedInSchema);
   await tokenVault.write({ userId: user.id, ...tokens });
-  useSession.setState({ user, lapsedEmail: null });
+  useSession.setState({ user, lapsedEmail: null, signedInAt: Date.now() });
+  if (!earlier) return;
+  // The sign-in that this one replaces would otherwise live on, and count as another device.
+  const headers = { authorization: `Bearer ${earlier.accessToken}` };
+  openClient(serverUrl)
+    .post('/auth/logout', { refreshToken: earlier.refreshToken }, { headers })
+    .catch(() => undefined);
+}
+
+export function isSignInFresh(): boolean {
+  const age = Date.now() - (useSession.getState().signedInAt ?? 0);
+  return age >= 0 && age < FRESH_SIGN_IN_MS;
 }
 
 /** Takes effect at once, offline too. The Sign-in screen tells the server when it can. */

@@ -23,15 +23,19 @@ export function ProviderButtons(): ReactNode {
   return (
     <>
       <Column gap={12}>
-        {signInProviders.map((provider) => (
-          <Button
-            key={provider.name}
-            kind="outlined"
-            label={provider.label}
-            disabled={busy}
-            onPress={() => run(provider)}
-          />
-        ))}
+        {signInProviders.map((provider) =>
+          provider.OwnButton ? (
+            <provider.OwnButton key={provider.name} onPress={() => run(provider)} />
+          ) : (
+            <Button
+              key={provider.name}
+              kind="outlined"
+              label={provider.label}
+              disabled={busy}
+              onPress={() => run(provider)}
+            />
+          ),
+        )}
         {error !== undefined && <Notice message={error} />}
       </Column>
       <Row gap={12}>

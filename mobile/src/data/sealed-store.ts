@@ -1,4 +1,5 @@
 // Seals a document's secret fields on their way to disk, in the server's rows and in the queue alike.
+import { fromBase64, toBase64 } from '@godwit/core/files';
 import { type Change, type Fields, type Refusal, RULES } from '@godwit/core/records';
 import { type Batch, oneAtATime } from '@godwit/core/sync';
 
@@ -17,15 +18,14 @@ async function seal<T extends Change>(key: DeviceKey, change: T): Promise<T> {
   const [record, secrets]: [Fields, Fields] = [{ ...change.record }, {}];
   for (const field of RULES[change.entity].sealedFields ?? []) [secrets[field], record[field]] = [record[field], null];
   const sealed = await key.seal(change.record.id, new TextEncoder().encode(JSON.stringify(secrets)));
-  record.sealed = btoa(Array.from(sealed, (byte) => String.fromCharCode(byte)).join(''));
+  record.sealed = toBase64(sealed);
   return { ...change, record };
 }
 
 /** A change that this key can't open comes back as it was. */
 async function unseal<T extends Change>(key: DeviceKey, change: T): Promise<T> {
   const { sealed = '', ...record } = change.record;
-  const bytes = Uint8Array.from(atob(sealed as string), (character) => character.charCodeAt(0));
-  const secrets = await key.unseal(record.id, bytes).catch(() => undefined);
+  const secrets = await key.unseal(record.id, fromBase64(sealed as string)).catch(() => undefined);
   return secrets ? { ...change, record: { ...record, ...JSON.parse(new TextDecoder().decode(secrets)) } } : change;
 }
 

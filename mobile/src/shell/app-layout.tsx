@@ -8,6 +8,7 @@ import { ToastHost } from '@/components/toast';
 import { DataProvider } from '@/data/data-provider';
 import { useBackgroundSync } from '@/data/syncing';
 import { useUnitsFromProfile } from '@/data/units';
+import { useAutoLock } from '@/documents/lock/use-auto-lock';
 import { useIsWideBrowser } from '@/theme/layout';
 
 import { WithBanner } from './banner';
@@ -25,6 +26,7 @@ function SignedInApp(): ReactNode {
   const wide = useIsWideBrowser();
   useBackgroundSync();
   useUnitsFromProfile();
+  useAutoLock();
   return (
     <Row grow align="stretch">
       {wide && <Sidebar />}

@@ -56,7 +56,7 @@ export type Files = {
     contents: Record<E extends 'photos' ? FileKind : 'file', Bytes>,
   ) => Promise<void>;
   /** From this device if it holds the file, and otherwise from the server. */
-  read: (entity: FileEntity, record: FileOwner, kind?: FileKind) => Promise<Bytes>;
+  read: (entity: FileEntity, record: FileOwner) => Promise<Bytes>;
   /** An address for one of a photo's files. */
   uriOf: (file: FileRef, signal?: AbortSignal) => Promise<string>;
   /** Tries every waiting or failed transfer now. */
@@ -176,8 +176,8 @@ export function openFiles({ api, engine, rows, shelf, subscribe, saveAll, sync }
         throw error;
       }
     },
-    async read(entity, record, kind = 'file') {
-      const file = filesOf(entity, record, rows()[entity].get(record.id)).find((one) => one.kind === kind);
+    async read(entity, record) {
+      const file = filesOf(entity, record, rows()[entity].get(record.id)).find(({ kind }) => kind === 'file');
       if (!file) throw NOT_SENT_YET;
       const kept = isHeld(file) && (await shelf.read(file).catch(() => undefined));
       if (kept) return kept;

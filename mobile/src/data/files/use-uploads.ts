@@ -65,3 +65,10 @@ export function useFileStatus(record: FileOwner | undefined): FileStatus | undef
 export function useUploads(): Uploads {
   return useStore(useData().files.state, useShallow(uploadsOf));
 }
+
+/** Whether every file that these records name is on this device. */
+export function useHoldsAllFiles(records: readonly FileOwner[]): boolean {
+  return useStore(useData().files.state, ({ named, held }) =>
+    records.every(({ id }) => named.get(id)?.every(({ name }) => held.has(name))),
+  );
+}

@@ -1,0 +1,1 @@
+export { DocumentFormScreen as default } from '@/documents/form/document-form-screen';

@@ -1,0 +1,1 @@
+export { default as NativePdf } from 'react-native-pdf-renderer';

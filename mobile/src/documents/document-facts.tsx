@@ -1,0 +1,54 @@
+import { WORDING } from '@godwit/core/documents';
+import { formatDate, formatDateRange } from '@godwit/core/format';
+import type { TravelDocument } from '@godwit/core/records';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RowGroup } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { useRecord } from '@/data/records';
+
+function Fact({ label, value }: { label: string; value: string | null }): ReactNode {
+  if (!value) return null;
+  return (
+    <Column gap={2} style={styles.fact}>
+      <Text size="detail" colour="secondary">
+        {label}
+      </Text>
+      <Text selectable weight={500}>
+        {value}
+      </Text>
+    </Column>
+  );
+}
+
+export function DocumentFacts({ document }: { document: TravelDocument }): ReactNode {
+  const { type, provider, validFrom, validTo, notes, tripId } = document;
+  const words = WORDING[type];
+  const trip = useRecord('trips', tripId);
+  return (
+    <RowGroup>
+      {Boolean(validFrom ?? validTo) && (
+        <Row align="flex-start">
+          <Fact label={words.validFrom} value={validFrom && formatDate(validFrom)} />
+          <Fact label={words.validTo} value={validTo && formatDate(validTo)} />
+        </Row>
+      )}
+      {provider !== null && <Fact label={words.provider} value={provider} />}
+      {notes !== null && <Fact label="Notes" value={notes} />}
+      {trip && (
+        <ListRow
+          icon="briefcase"
+          title={trip.name}
+          detail={formatDateRange(trip.startDate, trip.endDate)}
+          onPress={() => router.push(`/trips/${trip.id}`)}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ fact: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 14, paddingVertical: 12 } });

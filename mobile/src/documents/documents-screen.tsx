@@ -1,0 +1,100 @@
+import { searchDocuments, WORDING } from '@godwit/core/documents';
+import { joinDetails } from '@godwit/core/format';
+import { DOCUMENT_TYPES, type DocumentType } from '@godwit/core/records';
+import { type ReactNode, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/button';
+import { Chip, ChipStrip } from '@/components/chips';
+import { EmptyState } from '@/components/empty-state';
+import { Fab } from '@/components/fab';
+import { goBack, InnerHeader } from '@/components/header';
+import { IconButton } from '@/components/icon-button';
+import { Screen } from '@/components/screen';
+import { SearchBox } from '@/components/search-box';
+import { Text } from '@/components/text';
+import { useHoldsAllFiles } from '@/data/files/use-uploads';
+import { useRecords } from '@/data/records';
+import { useIsFirstPullPending } from '@/data/syncing';
+
+import { addDocument } from './actions';
+import { DocumentList } from './document-list';
+import { lockNow, useLockState } from './lock/lock-state';
+
+const back = (): void => goBack('/more');
+
+function NoDocuments(): ReactNode {
+  if (useIsFirstPullPending()) return <Text colour="secondary">Fetching your documents…</Text>;
+  return (
+    <EmptyState
+      icon="shield"
+      title="No documents yet"
+      steps={[
+        ['paperclip', 'Keep visas, tickets, insurance and memberships, each with its PDF or photo.'],
+        ['wifi-off', 'They open with no signal, on every device that you sign in on.'],
+        ['lock', 'Turn on Document lock in More, and it takes your face, fingerprint or passcode to see them.'],
+      ]}
+      footnote="Files, reference numbers and notes are encrypted on this device and on the server."
+    >
+      <Button icon="plus" label="Add document" onPress={() => addDocument()} />
+    </EmptyState>
+  );
+}
+
+export function DocumentsScreen(): ReactNode {
+  const documents = useRecords('documents');
+  const { on, locked } = useLockState();
+  const { bottom } = useSafeAreaInsets();
+  const allHeld = useHoldsAllFiles(documents);
+  const [chosen, setChosen] = useState<DocumentType>();
+  const [typed, setTyped] = useState<string>();
+
+  if (documents.length === 0) {
+    return (
+      <Screen header={<InnerHeader title="Documents" onBack={back} />}>
+        <NoDocuments />
+      </Screen>
+    );
+  }
+
+  const types = DOCUMENT_TYPES.filter((kind) => documents.some((document) => document.type === kind));
+  const type = types.find((kind) => kind === chosen);
+  const found = searchDocuments(documents, typed ?? '', locked).filter((document) => !type || document.type === type);
+  const subtitle = joinDetails(locked ? 'Locked' : on ? 'Unlocked' : 'Encrypted', allHeld && 'saved offline');
+
+  const header = (
+    <>
+      <InnerHeader title="Documents" subtitle={subtitle} onBack={back}>
+        {on && !locked && <IconButton icon="unlock" label="Lock now" onPress={lockNow} />}
+        {typed === undefined && <IconButton icon="search" label="Search documents" onPress={() => setTyped('')} />}
+      </InnerHeader>
+      {typed !== undefined && (
+        <SearchBox
+          label="Search documents"
+          placeholder={locked ? 'Title or provider' : 'Title, provider or number'}
+          value={typed}
+          onChange={setTyped}
+          onClose={() => setTyped(undefined)}
+        />
+      )}
+      <ChipStrip label="Type of document">
+        <Chip label={`All ${documents.length}`} selected={!type} onPress={() => setChosen(undefined)} />
+        {types.map((kind) => (
+          <Chip key={kind} label={WORDING[kind].heading} selected={kind === type} onPress={() => setChosen(kind)} />
+        ))}
+      </ChipStrip>
+    </>
+  );
+  return (
+    <Screen
+      scroll={false}
+      header={header}
+      footer={<Fab label="Add document" bottom={bottom + 28} onPress={() => addDocument(type)} />}
+    >
+      <DocumentList
+        documents={found}
+        none={`No document matches that.${locked ? ' Numbers and notes aren’t searched while locked.' : ''}`}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { DOCUMENT_TYPES } from '@godwit/core/records';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useField } from '@/components/field';
+import { Form } from '@/components/form';
+import { goBack } from '@/components/header';
+import { MissingScreen } from '@/components/missing-screen';
+import { showToast } from '@/components/toast';
+import { useData } from '@/data/context';
+import { newId } from '@/device/ids';
+
+import { deleteDocument } from '../actions';
+import { LockGate } from '../lock/lock-gate';
+import { AttachmentField } from './attachment-field';
+import { DocumentFields } from './document-fields';
+import { type CheckedDraft, draftOf, draftSchema } from './draft';
+
+/** `id` edits a document. `tripId` and `type` start a new one in a trip, or of a type. */
+type Params = { id?: string; tripId?: string; type?: string };
+
+export function DocumentFormScreen(): ReactNode {
+  const params = useLocalSearchParams<Params>();
+  const navigation = useNavigation();
+  const data = useData();
+  const [edited] = useState(() => data.engine.find('documents', params.id ?? ''));
+  const [preparing, setPreparing] = useState(false);
+
+  const tripId = data.engine.find('trips', params.tripId ?? '')?.id;
+  const type = DOCUMENT_TYPES.find((name) => name === params.type);
+  // Held outside the gate, so that what has been typed is still there after the lock has closed and been opened.
+  const form = useForm({ defaultValues: draftOf(edited ?? { tripId, type }), resolver: zodResolver(draftSchema) });
+  const attachmentField = useField(form.control, 'attachment');
+
+  async function save({ attachment, fileId, fileName, ...fields }: CheckedDraft): Promise<void> {
+    const record = { ...fields, id: edited?.id ?? newId() };
+    if (attachment?.read)
+      await data.files.save('documents', { ...record, fileName: attachment.name }, { file: attachment.read() });
+    else if (edited?.fileId && !attachment) await data.save('documents', { ...record, fileId: null, fileName: null });
+    else await data.save('documents', record);
+    showToast('Document saved');
+    goBack('/documents');
+  }
+
+  async function remove(): Promise<void> {
+    if (!edited || !(await deleteDocument(data, edited))) return;
+    const behind = navigation.getState()?.routes.slice(0, -1) ?? [];
+    if (behind.at(-1)?.name !== 'documents/[id]') goBack('/documents');
+    else if (behind.length > 1) router.dismiss(2);
+    else router.dismissTo('/documents');
+  }
+
+  if (params.id && !edited) return <MissingScreen noun="document" />;
+  const screen = (
+    <Form
+      form={form}
+      title={edited ? 'Edit document' : 'Add document'}
+      saveLabel="Save document"
+      disabled={preparing}
+      onSave={save}
+      remove={edited && { label: 'Delete document', onPress: remove }}
+    >
+      <DocumentFields
+        control={form.control}
+        attachment={<AttachmentField {...attachmentField} preparing={preparing} onPreparing={setPreparing} />}
+      />
+    </Form>
+  );
+  // A new document holds nothing that its writer doesn't already know.
+  return edited ? <LockGate title={edited.title}>{screen}</LockGate> : screen;
+}

@@ -1,0 +1,50 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { goBack, InnerHeader } from '@/components/header';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { useAction } from '@/components/use-action';
+import { useProfile } from '@/data/records';
+import { ownerCheck } from '@/device/owner-check';
+
+import { resetLock, unlock } from './lock-actions';
+import { useDeviceLocks, useLockState } from './lock-state';
+
+function LockedScreen({ title }: { title: string }): ReactNode {
+  const user = useProfile();
+  const focused = useIsFocused();
+  const { credential, passcode } = useDeviceLocks(({ byUser }) => byUser[user.id]) ?? {};
+  const unset = ownerCheck.needsEnrolling && !credential && !passcode;
+  const { run, error } = useAction((pass: typeof unlock) => pass(user));
+
+  const askAtOnce = useEffectEvent(() => focused && !unset && AppState.currentState !== 'background' && run(unlock));
+  useEffect(() => void askAtOnce(), []);
+
+  const how = passcode ? 'Enter your passcode' : 'Use your face, fingerprint or device passcode';
+  return (
+    <Screen header={<InnerHeader title={title} onBack={() => goBack('/documents')} />}>
+      <EmptyState
+        icon="lock"
+        title="Your documents are locked"
+        message={
+          unset ? 'You turned the lock on elsewhere. Choose how this browser unlocks.' : `${how} to see this one.`
+        }
+      >
+        {error !== undefined && <Notice message={error} />}
+        <Button icon="unlock" label={unset ? 'Set up this browser' : 'Unlock documents'} onPress={() => run(unlock)} />
+        {ownerCheck.needsEnrolling && credential !== undefined && (
+          <Button kind="text" label="Reset the lock" onPress={() => run(resetLock)} />
+        )}
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** Every screen that shows a document's reference, notes or file sits inside this. While locked, they are not mounted. */
+export function LockGate({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return useLockState().locked ? <LockedScreen title={title} /> : children;
+}

@@ -1,0 +1,12 @@
+import type { OpenedFile } from './use-opened-file';
+
+export const MOST_ZOOM = 6;
+
+export type Trouble = 'password' | 'protected' | 'damaged';
+
+export type ViewerProps = {
+  file: OpenedFile;
+  /** Shows only the start of the file, and takes no gestures. */
+  preview: boolean;
+  onTrouble: (trouble: Trouble) => void;
+};
