@@ -4,8 +4,8 @@ import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/button';
 import { RowGroup } from '@/components/card';
+import { IconButton } from '@/components/icon-button';
 import { ListRow } from '@/components/list-row';
 import { attempt } from '@/components/toast';
 import { useAction } from '@/components/use-action';
@@ -39,7 +39,7 @@ export function SyncRows(): ReactNode {
         icon={waiting ? 'upload-cloud' : 'check-circle'}
         title={waiting ? `${waiting} waiting` : 'Nothing waiting'}
         detail={lastSynced(syncedAt, today)}
-        trailing={<Button kind="text" label="Sync now" compact busy={busy} onPress={run} />}
+        trailing={<IconButton icon="refresh-cw" label="Sync now" disabled={busy} onPress={run} />}
       />
       {refused > 0 && (
         <ListRow
@@ -56,7 +56,7 @@ export function SyncRows(): ReactNode {
           icon="alert-circle"
           title={`${formatCount(uploads.failed, 'file')} couldn’t upload`}
           detail={uploads.reason}
-          trailing={<Button kind="text" label="Try again" compact onPress={files.retry} />}
+          trailing={<IconButton icon="rotate-cw" label="Try again" onPress={files.retry} />}
         />
       )}
     </RowGroup>

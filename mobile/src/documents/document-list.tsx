@@ -17,7 +17,7 @@ type Line = { document: TravelDocument; opens: boolean; closes: boolean };
 
 function renderLine({ item: { document, opens, closes } }: { item: Line }): ReactElement {
   return (
-    <View style={columnStyle()}>
+    <View style={columnStyle('content')}>
       {opens && (
         <View style={styles.label}>
           <GroupLabel>{WORDING[document.type].heading}</GroupLabel>
@@ -44,7 +44,7 @@ export function DocumentList({ documents, none }: { documents: TravelDocument[];
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       ListEmptyComponent={
-        <View role="status" style={[columnStyle(), styles.label]}>
+        <View role="status" style={[columnStyle('content'), styles.label]}>
           <Text colour="secondary">{none}</Text>
         </View>
       }

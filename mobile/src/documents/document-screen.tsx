@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
+import { Card, Divider } from '@/components/card';
 import { goBack, InnerHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { columnStyle, Screen } from '@/components/screen';
@@ -38,6 +38,7 @@ function FileCard({ document, whole }: { document: TravelDocument; whole?: boole
       <View style={whole ? styles.fill : styles.preview}>
         <FileView {...opening} onEnlarge={whole ? undefined : enlarge} />
       </View>
+      <Divider />
       <Row gap={8} style={styles.caption}>
         <Column grow>
           <Text weight={500} numberOfLines={1}>

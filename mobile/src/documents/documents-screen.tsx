@@ -16,6 +16,7 @@ import { Text } from '@/components/text';
 import { useHoldsAllFiles } from '@/data/files/use-uploads';
 import { useRecords } from '@/data/records';
 import { useIsFirstPullPending } from '@/data/syncing';
+import { useIsWideBrowser } from '@/theme/layout';
 
 import { addDocument } from './actions';
 import { DocumentList } from './document-list';
@@ -45,6 +46,7 @@ export function DocumentsScreen(): ReactNode {
   const documents = useRecords('documents');
   const { on, locked } = useLockState();
   const { bottom } = useSafeAreaInsets();
+  const wide = useIsWideBrowser();
   const allHeld = useHoldsAllFiles(documents);
   const [chosen, setChosen] = useState<DocumentType>();
   const [typed, setTyped] = useState<string>();
@@ -60,13 +62,16 @@ export function DocumentsScreen(): ReactNode {
   const types = DOCUMENT_TYPES.filter((kind) => documents.some((document) => document.type === kind));
   const type = types.find((kind) => kind === chosen);
   const found = searchDocuments(documents, typed ?? '', locked).filter((document) => !type || document.type === type);
-  const subtitle = joinDetails(locked ? 'Locked' : on ? 'Unlocked' : 'Encrypted', allHeld && 'saved offline');
+  const unlocked = on && !locked;
+  const subtitle = unlocked ? 'Unlocked' : joinDetails(locked ? 'Locked' : 'Encrypted', allHeld && 'saved offline');
+  const add = { label: 'Add document', onPress: () => addDocument(type) };
 
   const header = (
     <>
       <InnerHeader title="Documents" subtitle={subtitle} onBack={back}>
-        {on && !locked && <IconButton icon="unlock" label="Lock now" onPress={lockNow} />}
+        {unlocked && <IconButton icon="lock" label="Lock now" onPress={lockNow} />}
         {typed === undefined && <IconButton icon="search" label="Search documents" onPress={() => setTyped('')} />}
+        {wide && <Button compact icon="plus" {...add} />}
       </InnerHeader>
       {typed !== undefined && (
         <SearchBox
@@ -86,11 +91,7 @@ export function DocumentsScreen(): ReactNode {
     </>
   );
   return (
-    <Screen
-      scroll={false}
-      header={header}
-      footer={<Fab label="Add document" bottom={bottom + 28} onPress={() => addDocument(type)} />}
-    >
+    <Screen width="content" scroll={false} header={header} footer={!wide && <Fab {...add} bottom={bottom + 28} />}>
       <DocumentList
         documents={found}
         none={`No document matches that.${locked ? ' Numbers and notes aren’t searched while locked.' : ''}`}

@@ -1,4 +1,4 @@
-import rateLimit from '@fastify/rate-limit';
+import { normalizeIP } from '@fastify/rate-limit';
 import {
   codeRequestSchema,
   loginSchema,
@@ -28,7 +28,7 @@ const response = { 200: signedInSchema };
 const wantsCookie = (request: FastifyRequest): boolean => request.headers[SESSION_HEADER] === 'cookie';
 
 // One IPv6 connection holds a whole /64 of addresses, so they count as one.
-const networkOf = (ip: string): string => rateLimit.normalizeIP(ip);
+const networkOf = (ip: string): string => normalizeIP(ip);
 
 function refreshTokenOf(request: FastifyRequest, body: z.output<typeof refreshBody>): string | undefined {
   return body?.refreshToken ?? (wantsCookie(request) ? request.cookies[COOKIE] : undefined);

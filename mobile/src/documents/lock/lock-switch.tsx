@@ -15,12 +15,6 @@ export function LockSwitch(): ReactNode {
   const { on } = useLockState();
   const { run } = useAction((wanted: boolean) => attempt(() => (wanted ? turnLockOn : turnLockOff)(data, user)));
   return (
-    <SwitchRow
-      icon="lock"
-      title="Document lock"
-      detail="Ask for your face, fingerprint or passcode"
-      value={on}
-      onChange={run}
-    />
+    <SwitchRow icon="lock" title="Document lock" detail="Face, fingerprint or passcode" value={on} onChange={run} />
   );
 }

@@ -69,7 +69,7 @@ export function FileView({ file, error, retry, onEnlarge }: Opening & { onEnlarg
 }
 
 const useStyles = themedStyles((colours) => ({
-  ground: { flex: 1, overflow: 'hidden', backgroundColor: colours.quiet, outlineOffset: -2 },
+  ground: { flex: 1, overflow: 'hidden', backgroundColor: colours.divider, outlineOffset: -2 },
   centred: { padding: 24, alignItems: 'center', justifyContent: 'center' },
   problem: { maxWidth: 320, textAlign: 'center' },
   pressed: { opacity: 0.85 },

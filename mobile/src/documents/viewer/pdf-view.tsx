@@ -28,7 +28,7 @@ export function PdfView({ file: { bytes, uri }, preview, onTrouble }: ViewerProp
         singlePage={preview}
         maxZoom={preview ? 1 : MOST_ZOOM}
         distanceBetweenPages={12}
-        style={{ backgroundColor: colours.quiet }}
+        style={{ backgroundColor: colours.divider }}
         onPageChange={(index, total) => setPlace({ page: index + 1, pages: total })}
         onError={() => onTrouble(encrypted ? 'password' : 'damaged')}
       />
