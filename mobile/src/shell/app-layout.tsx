@@ -1,4 +1,3 @@
-import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useSession } from '@/api/session';
@@ -11,16 +10,9 @@ import { useUnitsFromProfile } from '@/data/units';
 import { useAutoLock } from '@/documents/lock/use-auto-lock';
 import { useIsWideBrowser } from '@/theme/layout';
 
+import { AppStack } from './app-stack';
 import { WithBanner } from './banner';
 import { Sidebar } from './sidebar';
-
-const FORM_ROUTE = /(edit|add)$/;
-const AS_DIALOG: NativeStackNavigationOptions = {
-  presentation: 'transparentModal',
-  contentStyle: { backgroundColor: 'transparent' },
-};
-// Not a system modal: that would sit above the sheet, the toast and the keyboard's padding.
-const AS_SHEET: NativeStackNavigationOptions = { animation: 'slide_from_bottom', animationDuration: 240 };
 
 function SignedInApp(): ReactNode {
   const wide = useIsWideBrowser();
@@ -31,12 +23,7 @@ function SignedInApp(): ReactNode {
     <Row grow align="stretch">
       {wide && <Sidebar />}
       <WithBanner>
-        <Stack
-          screenOptions={({ route }) => ({
-            headerShown: false,
-            ...(FORM_ROUTE.test(route.name) && (wide ? AS_DIALOG : AS_SHEET)),
-          })}
-        />
+        <AppStack />
       </WithBanner>
       <ToastHost />
       <SheetHost />

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { useIsWideBrowser } from '@/theme/layout';
 import { themedStyles } from '@/theme/theme';
 
+import { Page } from './page';
 import { SectionLink } from './section-link';
 import { useSections } from './sections';
-import { TabPage } from './tab-page';
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
@@ -34,7 +34,7 @@ export function TabsLayout(): ReactNode {
     <Tabs
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+      screenLayout={({ children }) => <Page>{children}</Page>}
       tabBar={(props) => <TabBar {...props} />}
     />
   );

@@ -8,14 +8,18 @@ import { z } from 'zod';
 
 import { Form } from '@/components/form';
 import { goBack } from '@/components/header';
+import { IconButton } from '@/components/icon-button';
 import { MissingScreen } from '@/components/missing-screen';
+import { Notice } from '@/components/notice';
 import { useData } from '@/data/context';
 import { useLog } from '@/data/log';
 import { newId } from '@/device/ids';
 
 import { deleteFlight } from '../actions';
+import { fill } from './draft-form';
 import { Measures } from './measures';
 import { OnBoardFields } from './on-board-fields';
+import { scanBoardingPass } from './pass-scanner';
 import { RouteFields } from './route-fields';
 import { ScheduleFields } from './schedule-fields';
 
@@ -46,12 +50,23 @@ export function FlightFormScreen(): ReactNode {
   );
   const form = useForm<Draft, unknown, FlightFields>({ defaultValues, resolver: zodResolver(schema) });
 
+  const [pass, setPass] = useState<{ legs: Draft[]; index: number }>();
+  const hasNextLeg = pass !== undefined && pass.index + 1 < pass.legs.length;
+
+  function showLeg(legs: Draft[], index = 0): void {
+    const { tripId, reason, notes } = form.getValues();
+    form.reset();
+    fill(form, { ...legs[index], tripId, reason, notes: index === 0 ? notes : '' });
+    setPass({ legs, index });
+  }
+
   const isOverItsDetails = (): boolean => navigation.getState()?.routes.at(-2)?.name === 'flights/[id]';
 
   async function save(fields: FlightFields): Promise<void> {
     const id = edited?.id ?? newId();
     await data.save('flights', { ...measureFlight(fields), id });
-    if (edited) goBack(`/flights/${id}`);
+    if (hasNextLeg) showLeg(pass.legs, pass.index + 1);
+    else if (edited) goBack(`/flights/${id}`);
     else router.replace(`/flights/${id}`);
   }
 
@@ -64,13 +79,30 @@ export function FlightFormScreen(): ReactNode {
   if (params.id && !edited) return <MissingScreen noun="flight" />;
   return (
     <Form
+      // Each leg of a pass starts again at the top.
+      key={pass?.index ?? 0}
       form={form}
       title={edited ? 'Edit flight' : 'Add flight'}
       subtitle={<Measures form={form} today={today} />}
-      saveLabel="Save flight"
+      actions={
+        !edited && (
+          <IconButton
+            icon="maximize"
+            label="Scan a boarding pass"
+            onPress={() => scanBoardingPass({ today, onRead: showLeg })}
+          />
+        )
+      }
+      saveLabel={hasNextLeg ? 'Save and see next leg' : 'Save flight'}
       onSave={save}
       remove={edited && { label: 'Delete flight', onPress: remove }}
     >
+      {pass && (
+        <Notice
+          tone="primary"
+          message={`${pass.legs.length > 1 ? `Leg ${pass.index + 1} of ${pass.legs.length}` : 'Filled in'} from your pass. Passes don’t give the year, so check the date.`}
+        />
+      )}
       <RouteFields form={form} log={log} />
       <ScheduleFields form={form} log={log} />
       <OnBoardFields form={form} />
