@@ -1,5 +1,5 @@
 import { clockAt, DAY_MS, MINUTE_MS } from '@godwit/core/calendar';
-import { estimateMinutes } from '@godwit/core/flights';
+import { estimateMinutes, timingOf } from '@godwit/core/flights';
 import { distanceKm } from '@godwit/core/geo';
 import { CABINS, checkRecord, REASONS, SEAT_POSITIONS } from '@godwit/core/records';
 import { airlineByCode, airportByCode, allAirports, searchAircraft } from '@godwit/core/reference';
@@ -27,7 +27,7 @@ export function madeUpLog(count, seed = 1) {
     const departure = END - (count - index - random.next() / 2) * gap;
     const leaves = clockAt(departure, from.tz);
     const airline = airlineByCode(random.pick(AIRLINES, 3));
-    const record = checkRecord('flights', {
+    const record = {
       id: random.id(),
       updatedAt: new Date(END).toISOString(),
       date: leaves.date,
@@ -43,8 +43,9 @@ export function madeUpLog(count, seed = 1) {
       reason: random.pick(REASONS, 3),
       aircraft: random.pick(aircraft).name,
       notes: random.next() < 0.05 ? 'Late at the gate, early on the ground.' : null,
-    });
+    };
     from = to;
-    return record;
+    // An arrival in the hour that the clocks repeat can read as being before the departure.
+    return checkRecord('flights', timingOf(record) === 'impossible' ? { ...record, arrLocal: null } : record);
   });
 }

@@ -88,7 +88,9 @@ export function airportByCode(code: string, date = '9998'): Airport | undefined 
 
 /** "Heathrow" for London Heathrow Airport, for rows that give the city beside it. */
 export function shortAirportName({ name, city }: Airport): string {
-  const bare = name.replace(/ (International |Intl\.? )?Airport\b/, '');
+  const bare = name.replace(/ (International |Intl\.? )?Airport\b/, '').replace(/ \(.*\)$/, '');
   const own = bare.startsWith(city) ? /^[\s–/-]+(.+)/.exec(bare.slice(city.length))?.[1] : undefined;
-  return own && !/^(\(|City|County|Regional|Municipal|International|National|North|South|Air )/.test(own) ? own : bare;
+  return own && !/^(\(|City|County|Liberty|Regional|Municipal|International|National|North|South|Air )/.test(own)
+    ? own
+    : bare;
 }
