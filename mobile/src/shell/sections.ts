@@ -15,6 +15,7 @@ export function useSections(): Section[] {
   return [
     { route: 'index', href: '/', label: 'Map', icon: 'globe' },
     { route: 'timeline', href: '/timeline', label: 'Timeline', icon: 'clock' },
+    { route: 'trips', href: '/trips', label: 'Trips', icon: 'briefcase' },
     { route: 'stats', href: '/stats', label: 'Stats', icon: 'bar-chart-2' },
     { route: 'more', href: '/more', label: 'More', icon: 'more-horizontal' },
   ];

@@ -1,15 +1,12 @@
 import type { Leg, Log } from '@godwit/core/flights';
-import { formatCount, formatDateRange, formatDistance, joinDetails } from '@godwit/core/format';
+import { formatCount, formatDistance, joinDetails } from '@godwit/core/format';
 import type { Units } from '@godwit/core/records';
 import { firstsOf, type TimelineRow, type YearRow } from '@godwit/core/timeline';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { CardSlice } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { ListRow } from '@/components/list-row';
 import { showMenu } from '@/components/menu';
 import { columnStyle } from '@/components/screen';
 import { Column } from '@/components/stack';
@@ -19,6 +16,7 @@ import { usePullToRefresh } from '@/data/syncing';
 import { useUnits } from '@/data/units';
 import { themedStyles } from '@/theme/theme';
 import { LIST_FOOT, TOUCH_SIZE } from '@/theme/tokens';
+import { TripStrip } from '@/trips/trip-strip';
 
 import { periodLabel } from './period-label';
 import { TimelineFlight } from './timeline-flight';
@@ -79,16 +77,7 @@ export function TimelineList({ log: { flown, today }, rows, topKey, selectedId, 
           </View>
         );
       case 'trip':
-        return (
-          <CardSlice opens closes={row.closes} dashed={row.upcoming}>
-            <ListRow
-              icon="briefcase"
-              title={row.trip.name}
-              detail={formatDateRange(row.trip.startDate, row.trip.endDate)}
-              onPress={() => router.push(`/trips/${row.key}`)}
-            />
-          </CardSlice>
-        );
+        return <TripStrip trip={row.trip} alone={row.closes} />;
       case 'flight':
         return (
           <TimelineFlight

@@ -1,0 +1,31 @@
+import type { Leg } from '../flights/index.ts';
+import type { Point } from '../geo/index.ts';
+import { EMPTY_MAP, type MapMarker, type MapModel, mapOf } from '../map/index.ts';
+import type { Stop } from '../records/index.ts';
+import type { Itinerary } from './itinerary.ts';
+
+export function pinOf({ lat, lon }: { lat?: unknown; lon?: unknown }): Point | undefined {
+  return typeof lat === 'number' && typeof lon === 'number' ? { lat, lon } : undefined;
+}
+
+/** Numbered stops joined in order, and a pin for each attraction that has one. */
+export function mapOfItinerary({ stays }: Itinerary): MapModel {
+  const stops = stays.map(({ id, lat, lon, number, city }): MapMarker => ({ id, lat, lon, number, name: city }));
+  const pins = stays
+    .flatMap(({ attractions }) => attractions)
+    .flatMap(({ id, name, ...place }): MapMarker[] => {
+      const pin = pinOf(place);
+      return pin ? [{ id, name, ...pin }] : [];
+    });
+  return { ...EMPTY_MAP, markers: [...stops, ...pins], trail: stops };
+}
+
+/** A trip's routes or, while it has no flights, its stops. */
+export function mapOfBanner(legs: readonly Leg[], sortedStops: readonly Stop[], today: string): MapModel {
+  if (legs.length > 0) {
+    const isFlown = ({ flight }: Leg): boolean => flight.date <= today;
+    return mapOf({ flown: legs.filter(isFlown), upcoming: legs.filter((leg) => !isFlown(leg)) });
+  }
+  const markers = sortedStops.map(({ id, lat, lon, city }) => ({ id, lat, lon, name: city }));
+  return { ...EMPTY_MAP, markers, trail: markers };
+}

@@ -1,0 +1,1 @@
+export { AttractionFormScreen as default } from '@/trips/itinerary/attraction-form-screen';

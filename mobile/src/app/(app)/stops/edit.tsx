@@ -1,0 +1,1 @@
+export { StopFormScreen as default } from '@/trips/itinerary/stop-form-screen';

@@ -1,0 +1,1 @@
+export { ChecklistsSection as default } from '@/trips/detail/checklists-section';

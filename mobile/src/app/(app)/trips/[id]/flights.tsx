@@ -1,0 +1,1 @@
+export { FlightsSection as default } from '@/trips/detail/flights-section';

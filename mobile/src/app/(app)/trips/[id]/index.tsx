@@ -1,0 +1,1 @@
+export { ItinerarySection as default } from '@/trips/itinerary/itinerary-section';

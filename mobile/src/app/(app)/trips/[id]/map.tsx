@@ -1,0 +1,1 @@
+export { MapSection as default } from '@/trips/itinerary/map-section';

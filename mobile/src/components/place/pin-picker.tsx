@@ -1,0 +1,121 @@
+import type { Point } from '@godwit/core/geo';
+import { clamp, EMPTY_MAP } from '@godwit/core/map';
+import { formatPoint, type NamedPoint, nameOfPoint } from '@godwit/core/trips';
+import { type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Circle, Path, Svg } from 'react-native-svg';
+
+import { useColours } from '@/theme/theme';
+
+import { Button } from '../button';
+import { Chip, ChipStrip } from '../chips';
+import { MapView } from '../map/map-view';
+import type { MapHandle } from '../map/map-view.types';
+import { closeSheet, showSheet } from '../sheet';
+import { Column, Row } from '../stack';
+import { Text } from '../text';
+import { attempt } from '../toast';
+import { MapBox } from './mini-map';
+import { PlaceSearch } from './place-search';
+import { useCities } from './use-cities';
+import { ZoomButtons } from './zoom-buttons';
+
+const PIN_SIZE = 40;
+const SPAN_KM = 30;
+/** The height of all that the sheet holds besides the map. */
+const CONTROLS_HEIGHT = 440;
+
+type Props = {
+  /** Where the map opens. Without it, on the first of the places. */
+  start?: Point;
+  /** Offered in one tap. */
+  places?: NamedPoint[];
+  /** If it fails, the person is told. */
+  onDrop: (point: Point) => unknown;
+};
+
+function HeldPin(): ReactNode {
+  const { primary, card } = useColours();
+  return (
+    <View style={styles.pin}>
+      <Svg aria-hidden width={PIN_SIZE} height={PIN_SIZE} viewBox="0 0 40 40">
+        <Path d="M20 39C14 30 7 23 7 14a13 13 0 0 1 26 0c0 9-7 16-13 25Z" fill={primary} stroke={card} strokeWidth={2} />
+        <Circle cx={20} cy={14} r={4.5} fill={card} />
+      </Svg>
+    </View>
+  );
+}
+
+function PinPicker({ start, places = [], onDrop }: Props): ReactNode {
+  const { height } = useWindowDimensions();
+  const cities = useCities();
+  const map = useRef<MapHandle>(null);
+  const [typed, setTyped] = useState('');
+  const [point, setPoint] = useState<Point | undefined>(start ?? places[0]);
+  // Counts the places chosen by name, since the map follows only those.
+  const [jumps, setJumps] = useState(0);
+
+  function goTo(place: Point): void {
+    setTyped('');
+    setPoint(place);
+    setJumps(jumps + 1);
+  }
+
+  function drop({ lat, lon }: Point): void {
+    closeSheet();
+    void attempt(() => onDrop({ lat, lon }));
+  }
+
+  return (
+    <Column gap={12}>
+      <PlaceSearch label="Find a place" placeholder="City or airport" value={typed} onChange={setTyped} onPick={goTo} />
+      {places.length > 1 && (
+        <ChipStrip label="Places on this trip">
+          {places.map((place) => (
+            <Chip key={place.name} label={place.name} onPress={() => goTo(place)} />
+          ))}
+        </ChipStrip>
+      )}
+      <MapBox height={clamp(height - CONTROLS_HEIGHT, 180, 340)}>
+        <MapView
+          ref={map}
+          label="Map. Move it until the pin is in the right place"
+          model={EMPTY_MAP}
+          focus={{ points: point ? [point] : [], spanKm: SPAN_KM }}
+          focusKey={String(jumps)}
+          onMoved={setPoint}
+        />
+        <HeldPin />
+        <ZoomButtons onZoom={(ratio) => map.current?.zoomBy(ratio)} />
+      </MapBox>
+      <Row gap={12}>
+        <Column grow aria-live="polite">
+          <Text size="label" weight={600} numberOfLines={1}>
+            {point ? (nameOfPoint(cities, point) ?? 'This spot') : 'No place yet'}
+          </Text>
+          <Text size="detail" colour="secondary">
+            {point ? formatPoint(point) : 'Move the map under the pin.'}
+          </Text>
+        </Column>
+        <Button label="Drop pin" disabled={!point} onPress={() => point && drop(point)} />
+      </Row>
+    </Column>
+  );
+}
+
+/** Asks where something is. The pin stays still while the map moves under it. */
+export function askForPin({ title, ...picker }: Props & { title: string }): void {
+  showSheet({ title, content: <PinPicker {...picker} /> });
+}
+
+const styles = StyleSheet.create({
+  // Its tip is in the middle of the map.
+  pin: {
+    position: 'absolute',
+    top: '50%',
+    left: '50%',
+    marginTop: -PIN_SIZE,
+    marginLeft: -PIN_SIZE / 2,
+    pointerEvents: 'none',
+  },
+});

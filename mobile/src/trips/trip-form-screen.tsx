@@ -1,0 +1,91 @@
+import { tripSchema } from '@godwit/core/records';
+import { unlinkedDuring } from '@godwit/core/trips';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { RowGroup } from '@/components/card';
+import { DateField } from '@/components/date-field';
+import { Field, useField } from '@/components/field';
+import { Form } from '@/components/form';
+import { FieldGroup, SideBySide } from '@/components/form-layout';
+import { goBack } from '@/components/header';
+import { MissingScreen } from '@/components/missing-screen';
+import { Paged } from '@/components/paged';
+import { TextField } from '@/components/text-field';
+import { TickRow } from '@/components/tick-row';
+import { useData } from '@/data/context';
+import { useLog } from '@/data/log';
+import { newId } from '@/device/ids';
+
+import { linking } from './actions';
+import { deleteTrip } from './delete-trip';
+import { flightOption } from './link-sheet';
+
+export function TripFormScreen(): ReactNode {
+  const params = useLocalSearchParams<{ id?: string }>();
+  const { engine, saveAll } = useData();
+  const log = useLog();
+  const [edited] = useState(() => engine.find('trips', params.id ?? ''));
+  const [leftOut, setLeftOut] = useState<Record<string, boolean>>({});
+  const form = useForm({
+    defaultValues: { name: edited?.name ?? '', startDate: edited?.startDate ?? '', endDate: edited?.endDate ?? '' },
+    resolver: zodResolver(tripSchema),
+  });
+  const nameField = useField(form.control, 'name');
+  const start = useField(form.control, 'startDate');
+  const end = useField(form.control, 'endDate');
+  const offered = edited ? [] : unlinkedDuring(log, { startDate: start.value, endDate: end.value });
+
+  async function save({ name, startDate, endDate }: z.output<typeof tripSchema>): Promise<void> {
+    const id = edited?.id ?? newId();
+    const legs = offered.filter(({ flight }) => !leftOut[flight.id]);
+    await saveAll([{ entity: 'trips', record: { id, name, startDate, endDate } }, ...linking(legs, id)]);
+    if (edited) goBack(`/trips/${id}`);
+    else router.replace(`/trips/${id}`);
+  }
+
+  if (params.id && !edited) return <MissingScreen noun="trip" />;
+  return (
+    <Form
+      form={form}
+      title={edited ? 'Edit trip' : 'New trip'}
+      saveLabel="Save trip"
+      onSave={save}
+      remove={
+        edited && { label: 'Delete trip', onPress: async () => (await deleteTrip(edited)) && router.dismissTo('/trips') }
+      }
+    >
+      <FieldGroup title="Trip" detail="What it’s called, and when">
+        <TextField label="Name" placeholder="Autumn in Japan" autoFocus={!edited} {...nameField} />
+        <SideBySide least={200}>
+          <DateField label="Starts" near={end.value} {...start} />
+          <DateField label="Ends" near={start.value} {...end} />
+        </SideBySide>
+      </FieldGroup>
+      {offered.length > 0 && (
+        <FieldGroup title="Flights" detail="From your log">
+          <Field label="Flights on these dates" hint="The ticked ones join the trip.">
+            <Paged rows={offered} pageSize={20}>
+              {(shown) => (
+                <RowGroup>
+                  {shown.map(flightOption).map(({ id, title, detail }) => (
+                    <TickRow
+                      key={id}
+                      title={title}
+                      detail={detail}
+                      ticked={!leftOut[id]}
+                      onChange={(ticked) => setLeftOut({ ...leftOut, [id]: !ticked })}
+                    />
+                  ))}
+                </RowGroup>
+              )}
+            </Paged>
+          </Field>
+        </FieldGroup>
+      )}
+    </Form>
+  );
+}
