@@ -1,7 +1,8 @@
 // What follows from a trip's dates: where it stands in the list, its countdown, and what falls outside it.
 import { daysBetween } from '../calendar/index.ts';
 import { isDatedToTheDay, type Leg, type Log } from '../flights/index.ts';
-import { calendarDate, type TravelDocument, type Trip } from '../records/index.ts';
+import { calendarDate } from '../records/fields.ts';
+import type { TravelDocument, Trip } from '../records/index.ts';
 import { legsInTrip } from './contents.ts';
 
 export type TripDates = Pick<Trip, 'startDate' | 'endDate'>;

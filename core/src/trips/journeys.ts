@@ -50,7 +50,6 @@ export function tripFor(legs: Journey): TripDates & { name: string } {
     name: `${city || code}, ${formatDate(dates[0], 'month')}`,
     startDate: dates[0],
     endDate: dates[dates.length - 1],
-    legs,
   };
 }
 

@@ -1,6 +1,7 @@
 // Finds and names places from the bundled cities and airports, so it needs no network.
-import { isOnMap, type Leg } from '../flights/index.ts';
+import type { Leg } from '../flights/index.ts';
 import type { Point } from '../geo/index.ts';
+import { isOnMap } from '../map/index.ts';
 import { inOrder, type Stop } from '../records/index.ts';
 import { type Cities, countryName, searchAirports } from '../reference/index.ts';
 
