@@ -2,12 +2,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { addDays } from '@godwit/core/calendar';
+import { FILE_KINDS } from '@godwit/core/files';
+import { PHOTO_SIDES } from '@godwit/core/photos';
 import { type AnyRecord, orderAtEnd } from '@godwit/core/records';
 import { stampAfter } from '@godwit/core/sync';
 import { isDuring } from '@godwit/core/trips';
 
 import type { ApiClient } from '../api-client.ts';
+import { uploadFile } from '../upload.ts';
 import { DAYS_AGO } from './flights.ts';
+import { drawPicture } from './pictures.ts';
 import { TRIP_PLANS, type TripPlan } from './trip-plans.ts';
 
 async function seedTrip(api: ApiClient, plan: TripPlan, flights: AnyRecord[], today: string): Promise<void> {
@@ -43,7 +47,12 @@ async function seedTrip(api: ApiClient, plan: TripPlan, flights: AnyRecord[], to
       })),
     );
   }
-  // PHOTOS
+
+  for (const [index, [scene, day, time, lat, lon, caption]] of photos.entries()) {
+    const fields = { id: photoIds[index], fileId: randomUUID(), takenAt: `${dateOf(day)}T${time}:00` };
+    const [photo] = await api.save('photos', { ...fields, tripId, lat, lon, caption });
+    for (const kind of FILE_KINDS) await uploadFile(api, 'photos', photo, await drawPicture(scene, PHOTO_SIDES[kind]), kind);
+  }
 }
 
 /** Call it after the flights have been seeded. */

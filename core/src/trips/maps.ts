@@ -8,14 +8,17 @@ export function pinOf({ lat, lon }: { lat?: unknown; lon?: unknown }): Point | u
   return typeof lat === 'number' && typeof lon === 'number' ? { lat, lon } : undefined;
 }
 
-/** Numbered stops joined in order, and a pin for each attraction that has one. */
-export function mapOfItinerary({ stays }: Itinerary): MapModel {
+/**
+ * Numbered stops joined in order, and a pin for each attraction that has one.
+ * Attractions are named only at a stop that is seen `closeUp` or alone. From afar a name would seem to be the stop's.
+ */
+export function mapOfItinerary({ stays }: Itinerary, closeUp?: string): MapModel {
   const stops = stays.map(({ id, lat, lon, number, city }): MapMarker => ({ id, lat, lon, number, name: city }));
   const pins = stays
     .flatMap(({ attractions }) => attractions)
-    .flatMap(({ id, name, ...place }): MapMarker[] => {
+    .flatMap(({ id, name, stopId, ...place }): MapMarker[] => {
       const pin = pinOf(place);
-      return pin ? [{ id, name, ...pin }] : [];
+      return pin ? [{ id, ...pin, name: stays.length === 1 || stopId === closeUp ? name : undefined }] : [];
     });
   return { ...EMPTY_MAP, markers: [...stops, ...pins], trail: stops };
 }

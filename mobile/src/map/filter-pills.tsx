@@ -16,10 +16,12 @@ import { useRecords } from '@/data/records';
 import { countFlights } from '@/flights/route-screen';
 import { CORNERS } from '@/theme/tokens';
 
-export function Pill({ label, icon, ...props }: TouchableProps & { label: string; icon: IconName }): ReactNode {
+type PillProps = TouchableProps & { label: string; icon: IconName; iconFirst?: boolean };
+
+export function Pill({ label, icon, iconFirst, ...props }: PillProps): ReactNode {
   return (
     <Touchable hitSlop={2} haptic="choice" style={styles.round} {...props}>
-      <Glass style={[styles.round, styles.pill]}>
+      <Glass style={[styles.round, styles.pill, iconFirst && styles.reversed]}>
         <Text size="label" weight={600} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
@@ -61,7 +63,7 @@ export function FilterPills({ log: { legs, today }, filter, onChange, children }
           onPress={() => onChange({ search: undefined, airline: undefined, cabin: undefined })}
         />
       )}
-      <Pill label={filter.year ?? 'All years'} icon="chevron-down" onPress={chooseYear} />
+      {legs.length > 0 && <Pill label={filter.year ?? 'All years'} icon="chevron-down" onPress={chooseYear} />}
       {trips.length > 0 && (
         <Pill
           label={trips.find(({ id }) => id === filter.trip)?.name ?? 'All trips'}
@@ -87,5 +89,6 @@ const styles = StyleSheet.create({
   pills: { gap: 8, paddingHorizontal: 16, paddingTop: 16, paddingBottom: 24 },
   round: { borderRadius: CORNERS.pill },
   pill: { minHeight: 40, maxWidth: 220, paddingHorizontal: 14, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  reversed: { flexDirection: 'row-reverse' },
   label: { flexShrink: 1 },
 });

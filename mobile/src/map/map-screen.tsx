@@ -1,5 +1,5 @@
 import { filterLog, type Log } from '@godwit/core/flights';
-import { formatCount } from '@godwit/core/format';
+import { formatCount, formatNumber } from '@godwit/core/format';
 import { focusOf, isLit, mapOf, type Selection } from '@godwit/core/map';
 import { applyFilter, type FlightFilter, isFiltering } from '@godwit/core/timeline';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -12,14 +12,16 @@ import { MapView } from '@/components/map/map-view';
 import type { MapHandle } from '@/components/map/map-view.types';
 import { Row } from '@/components/stack';
 import { useLog } from '@/data/log';
-import { useRecord } from '@/data/records';
+import { useRecord, useRecords } from '@/data/records';
 import { addFlight, openFlight } from '@/flights/actions';
 import { NoFlights } from '@/flights/no-flights';
+import { PhotoGroupPanel } from '@/photos/photo-group-panel';
+import { togglePhotoPins, useMapPhotos } from '@/photos/use-map-photos';
 import { useIsAtLeast, useIsWideBrowser } from '@/theme/layout';
 import { themedStyles } from '@/theme/theme';
 
 import { findAirport } from './airport-finder';
-import { FilterPills } from './filter-pills';
+import { FilterPills, Pill } from './filter-pills';
 import { MapButtons, useShape } from './map-buttons';
 import { SelectionPanel } from './selection-panel';
 import { TotalsPanel } from './totals-panel';
@@ -27,6 +29,7 @@ import { useReplay } from './use-replay';
 import { YearBars } from './year-bars';
 
 const PILLS_HEIGHT = 60;
+const BUTTONS_WIDTH = 60;
 const PANEL_HEIGHT = 150;
 /** The share of all visits that the map opens on. A far-off trip or two is left for the person to pan to. */
 const HOME_SHARE = { narrow: 0.9, wide: 0.97 };
@@ -52,17 +55,27 @@ export function MapScreen(): ReactNode {
   const shown = applyFilter(log, filter);
   const model = mapOf(shown);
   const replay = useReplay(shown.flown);
+  const photos = useMapPhotos(filter);
+  const hasPhotos = useRecords('photos').length > 0;
+  const groupOpen = photos.group.length > 0;
   const chosen = picked && chosenFlights(shown, picked);
-  const selection = chosen?.legs.length ? picked : undefined;
+  const selection = chosen?.legs.length && !groupOpen ? picked : undefined;
+  // The whole log opens on home. Anything less, or photos alone, is shown entire.
+  const framedPhotos = isFiltering(filter) || model.airports.length === 0 ? photos.shown : [];
+  const { points } = focusOf(model, isFiltering(filter) ? 1 : HOME_SHARE[wide ? 'wide' : 'narrow']);
   const focus =
-    chosen && selection === sought
-      ? focusOf(mapOf(chosen))
-      : focusOf(model, isFiltering(filter) ? 1 : HOME_SHARE[wide ? 'wide' : 'narrow']);
-  const empty = log.legs.length === 0;
+    photos.focus ?? (chosen && selection === sought ? focusOf(mapOf(chosen)) : { points: [...points, ...framedPhotos] });
+  const empty = log.legs.length === 0 && !hasPhotos;
+  const panelHeight = PANEL_HEIGHT * (empty && !wide ? 2.6 : groupOpen ? 1.3 : 1);
+  const panel = wide ? styles.panel : styles.whole;
 
-  const changeFilter = (change: FlightFilter): void => router.setParams(change);
+  function changeFilter(change: FlightFilter): void {
+    photos.closeGroup();
+    router.setParams(change);
+  }
 
   function select(next: Selection | undefined): void {
+    photos.closeGroup();
     const { legs } = chosenFlights(shown, next);
     if (next?.kind === 'route' && legs.length === 1) openFlight(legs[0]);
     else setPicked(next);
@@ -70,6 +83,7 @@ export function MapScreen(): ReactNode {
 
   function seek(id: number): void {
     const airport = { kind: 'airport', id, turn: (sought?.turn ?? 0) + 1 } as const;
+    photos.closeGroup();
     setPicked(airport);
     setSought(airport);
   }
@@ -81,12 +95,13 @@ export function MapScreen(): ReactNode {
         label={`Map of ${formatCount(model.routes.length, 'route')} between ${formatCount(model.airports.length, 'airport')}`}
         model={replay.moment?.model ?? model}
         focus={focus}
-        focusKey={JSON.stringify([filter, sought?.turn, model.airports.length])}
-        inset={{ top: top + PILLS_HEIGHT, bottom: empty && !wide ? 2.6 * PANEL_HEIGHT : PANEL_HEIGHT }}
+        focusKey={JSON.stringify([filter, sought?.turn, photos.turn, model.airports.length, framedPhotos.length])}
+        inset={{ top: top + PILLS_HEIGHT, bottom: panelHeight, right: groupOpen ? BUTTONS_WIDTH : 0 }}
         shape={shape}
         playing={replay.playing}
         selection={selection}
         onSelect={select}
+        pins={replay.moment ? undefined : photos.pins}
       />
       {empty ? (
         <ScrollView style={[styles.panels, styles.panel, styles.firstRun]}>
@@ -95,7 +110,19 @@ export function MapScreen(): ReactNode {
       ) : (
         <>
           <View style={[styles.pills, { top }]}>
-            <FilterPills log={log} filter={filter} onChange={changeFilter} />
+            <FilterPills log={log} filter={filter} onChange={changeFilter}>
+              {photos.count > 0 && (
+                <Pill
+                  role="switch"
+                  aria-checked={photos.shown.length > 0}
+                  aria-label={`Show ${formatCount(photos.count, 'photo')}`}
+                  label={formatNumber(photos.count)}
+                  icon={photos.shown.length > 0 ? 'image' : 'eye-off'}
+                  iconFirst
+                  onPress={togglePhotoPins}
+                />
+              )}
+            </FilterPills>
           </View>
           <MapButtons
             style={{ position: 'absolute', top: top + 14, right: 16 }}
@@ -103,8 +130,8 @@ export function MapScreen(): ReactNode {
             onFind={() => findAirport({ airports: model.airports, onPick: seek })}
           />
           <Row gap={12} align="flex-end" style={[styles.panels, styles.apart]}>
-            {(wide || !selection) && (
-              <View style={wide ? styles.panel : styles.whole}>
+            {(wide || !(selection || groupOpen)) && (
+              <View style={panel}>
                 <TotalsPanel flown={shown.flown} replay={replay}>
                   <YearBars
                     flown={applyFilter(log, { search, airline, cabin, trip }).flown}
@@ -115,7 +142,7 @@ export function MapScreen(): ReactNode {
               </View>
             )}
             {selection && chosen && (
-              <View style={wide ? styles.panel : styles.whole}>
+              <View style={panel}>
                 <SelectionPanel
                   selection={selection}
                   legs={chosen.legs}
@@ -124,8 +151,13 @@ export function MapScreen(): ReactNode {
                 />
               </View>
             )}
+            {groupOpen && (
+              <View style={panel}>
+                <PhotoGroupPanel photos={photos.group} onClose={photos.closeGroup} />
+              </View>
+            )}
           </Row>
-          {!hasSidebar && !selection && (
+          {!hasSidebar && !selection && !groupOpen && (
             <Fab label="Add flight" bottom={wide ? undefined : PANEL_HEIGHT + 12} onPress={addFlight} />
           )}
         </>
@@ -136,7 +168,7 @@ export function MapScreen(): ReactNode {
 
 const useStyles = themedStyles((colours) => ({
   screen: { flex: 1, backgroundColor: colours.page },
-  pills: { position: 'absolute', left: 0, right: 60, pointerEvents: 'box-none' },
+  pills: { position: 'absolute', left: 0, right: BUTTONS_WIDTH, pointerEvents: 'box-none' },
   panels: { position: 'absolute', left: 12, right: 12, bottom: 12, pointerEvents: 'box-none' },
   panel: { flex: 1, maxWidth: 400 },
   whole: { flex: 1 },

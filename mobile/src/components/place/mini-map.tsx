@@ -8,6 +8,7 @@ import { themedStyles } from '@/theme/theme';
 import { CORNERS } from '@/theme/tokens';
 
 import { MapView } from '../map/map-view';
+import { CentrePin } from './centre-pin';
 
 const SPAN_KM = 120;
 
@@ -24,10 +25,11 @@ export function MiniMap({ point: { lat, lon }, height }: { point: Point; height?
       <MapView
         still
         label={`A pin at ${where}`}
-        model={{ ...EMPTY_MAP, markers: [{ id: where, lat, lon }] }}
+        model={EMPTY_MAP}
         focus={{ points: [{ lat, lon }], spanKm: SPAN_KM }}
         focusKey={where}
       />
+      <CentrePin size={28} />
     </MapBox>
   );
 }

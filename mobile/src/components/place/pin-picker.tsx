@@ -2,10 +2,7 @@ import type { Point } from '@godwit/core/geo';
 import { clamp, EMPTY_MAP } from '@godwit/core/map';
 import { formatPoint, type NamedPoint, nameOfPoint } from '@godwit/core/trips';
 import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Circle, Path, Svg } from 'react-native-svg';
-
-import { useColours } from '@/theme/theme';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../button';
 import { Chip, ChipStrip } from '../chips';
@@ -15,12 +12,12 @@ import { closeSheet, showSheet } from '../sheet';
 import { Column, Row } from '../stack';
 import { Text } from '../text';
 import { attempt } from '../toast';
+import { CentrePin } from './centre-pin';
 import { MapBox } from './mini-map';
 import { PlaceSearch } from './place-search';
 import { useCities } from './use-cities';
 import { ZoomButtons } from './zoom-buttons';
 
-const PIN_SIZE = 40;
 const SPAN_KM = 30;
 /** The height of all that the sheet holds besides the map. */
 const CONTROLS_HEIGHT = 440;
@@ -33,18 +30,6 @@ type Props = {
   /** If it fails, the person is told. */
   onDrop: (point: Point) => unknown;
 };
-
-function HeldPin(): ReactNode {
-  const { primary, card } = useColours();
-  return (
-    <View style={styles.pin}>
-      <Svg aria-hidden width={PIN_SIZE} height={PIN_SIZE} viewBox="0 0 40 40">
-        <Path d="M20 39C14 30 7 23 7 14a13 13 0 0 1 26 0c0 9-7 16-13 25Z" fill={primary} stroke={card} strokeWidth={2} />
-        <Circle cx={20} cy={14} r={4.5} fill={card} />
-      </Svg>
-    </View>
-  );
-}
 
 function PinPicker({ start, places = [], onDrop }: Props): ReactNode {
   const { height } = useWindowDimensions();
@@ -66,8 +51,9 @@ function PinPicker({ start, places = [], onDrop }: Props): ReactNode {
     void attempt(() => onDrop({ lat, lon }));
   }
 
+  // It takes a browser's first focus itself. In the search box, that would raise a keyboard over the map.
   return (
-    <Column gap={12}>
+    <Column gap={12} tabIndex={-1} style={{ outlineWidth: 0 }}>
       <PlaceSearch label="Find a place" placeholder="City or airport" value={typed} onChange={setTyped} onPick={goTo} />
       {places.length > 1 && (
         <ChipStrip label="Places on this trip">
@@ -85,7 +71,7 @@ function PinPicker({ start, places = [], onDrop }: Props): ReactNode {
           focusKey={String(jumps)}
           onMoved={setPoint}
         />
-        <HeldPin />
+        <CentrePin size={40} />
         <ZoomButtons onZoom={(ratio) => map.current?.zoomBy(ratio)} />
       </MapBox>
       <Row gap={12}>
@@ -107,15 +93,3 @@ function PinPicker({ start, places = [], onDrop }: Props): ReactNode {
 export function askForPin({ title, ...picker }: Props & { title: string }): void {
   showSheet({ title, content: <PinPicker {...picker} /> });
 }
-
-const styles = StyleSheet.create({
-  // Its tip is in the middle of the map.
-  pin: {
-    position: 'absolute',
-    top: '50%',
-    left: '50%',
-    marginTop: -PIN_SIZE,
-    marginLeft: -PIN_SIZE / 2,
-    pointerEvents: 'none',
-  },
-});

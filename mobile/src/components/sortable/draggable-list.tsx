@@ -1,4 +1,4 @@
-import { type KeyboardEvent, type ReactNode, use, useEffect } from 'react';
+import { type KeyboardEvent, type ReactNode, use, useLayoutEffect } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -53,7 +53,8 @@ export function DraggableList<T extends { id: string }>({
 }: SortableListProps<T>): ReactNode {
   const scroller = use(ScrollerContext);
   const scrollable = useAnimatedRef<ScrollView>();
-  useEffect(() => {
+  // Before the grid's own effects, which start watching the scroll position.
+  useLayoutEffect(() => {
     if (scroller) scrollable(scroller);
   }, [scroller, scrollable]);
 

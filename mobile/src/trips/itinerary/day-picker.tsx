@@ -1,3 +1,4 @@
+import { routeLabel } from '@godwit/core/flights';
 import { formatDateAs } from '@godwit/core/format';
 import { type Itinerary, itineraryOn } from '@godwit/core/trips';
 import { type ReactNode, useRef, useState } from 'react';
@@ -24,7 +25,7 @@ function dayOf(itinerary: Itinerary, date: string, today: string): Day {
     name: `${top} ${formatDateAs(date, 'd MMM')}`,
     top,
     main: formatDateAs(date, 'd'),
-    where: stays.map(({ city }) => city).join(', '),
+    where: (stays.length > 0 ? stays.map(({ city }) => city) : homeward.map(routeLabel)).join(', '),
     planned:
       homeward.length > 0 ||
       stays.some(({ legs, attractions }) => legs.length > 0 || attractions.some(({ day }) => day === date)),

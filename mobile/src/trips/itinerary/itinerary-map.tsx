@@ -28,8 +28,8 @@ function framing(itinerary: Itinerary): { focus: Focus; focusKey: string } {
   return { focus: { points, spanKm: SPAN_KM[points.length > 1 ? 'several' : 'one'] }, focusKey: JSON.stringify(points) };
 }
 
-function showing(itinerary: Itinerary): Pick<MapViewProps, 'model' | 'label'> {
-  const model = mapOfItinerary(itinerary);
+function showing(itinerary: Itinerary, closeUp?: string): Pick<MapViewProps, 'model' | 'label'> {
+  const model = mapOfItinerary(itinerary, closeUp);
   const stops = itinerary.stays.length;
   const pins = (model.markers?.length ?? 0) - stops;
   return { model, label: `Map of ${formatCount(stops, 'stop')} and ${formatCount(pins, 'attraction')}` };
@@ -65,7 +65,7 @@ export function ItineraryMap({ itinerary }: { itinerary: Itinerary }): ReactNode
     <View style={styles.fill}>
       <MapView
         ref={map}
-        {...showing(itinerary)}
+        {...showing(itinerary, stay?.id)}
         {...framing(stay ? { stays: [stay], homeward: [] } : itinerary)}
         inset={{ top: 24, right: 24, bottom: foot + PANEL_HEIGHT, left: 24 }}
         selection={selection}

@@ -24,9 +24,7 @@ export function JourneysScreen(): ReactNode {
         keyExtractor={journeyKey}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
-          <Text colour="secondary" style={columnStyle()}>
-            There are no more journeys to make into trips.
-          </Text>
+          <Column style={columnStyle()}><Text colour="secondary">There are no more journeys to make into trips.</Text></Column>
         }
         renderItem={({ item, index }) => (
           <Column style={columnStyle()}>

@@ -1,9 +1,12 @@
+import { coverOf } from '@godwit/core/photos';
 import { inOrder } from '@godwit/core/records';
 import { mapOfBanner } from '@godwit/core/trips';
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { MapPicture } from '@/components/map/map-picture';
+import { usePhotoUri } from '@/data/files/use-photo-uri';
+import { FillingImage } from '@/photos/photo-image';
 
 import { useTripColours } from '../trip-colours';
 import type { TripSummary } from './trip-summary';
@@ -11,11 +14,15 @@ import type { TripSummary } from './trip-summary';
 type Props = TripSummary & { style: StyleProp<ViewStyle> };
 
 /** The cover photo or, without one, the trip's own routes in white on its colour. */
-export function TripBanner({ trip, today, legs, stops, style }: Props): ReactNode {
+export function TripBanner({ trip, today, legs, stops, photos, style }: Props): ReactNode {
   const { fill, banner } = useTripColours(trip.id);
+  const cover = coverOf(trip, photos);
+  const [thumb, full] = [usePhotoUri(cover, 'thumb'), usePhotoUri(cover, 'file')];
   return (
     <View aria-hidden style={[style, { overflow: 'hidden', backgroundColor: fill }]}>
-      <MapPicture model={mapOfBanner(legs, inOrder(stops), today)} colours={banner} />
+      {!thumb && <MapPicture model={mapOfBanner(legs, inOrder(stops), today)} colours={banner} />}
+      <FillingImage uri={thumb} />
+      <FillingImage uri={full} />
     </View>
   );
 }

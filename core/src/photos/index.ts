@@ -1,0 +1,3 @@
+export * from './album.ts';
+export * from './clusters.ts';
+export * from './metadata.ts';

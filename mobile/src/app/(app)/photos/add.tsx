@@ -1,0 +1,1 @@
+export { AddPhotosScreen as default } from '@/photos/add/add-photos-screen';

@@ -1,0 +1,1 @@
+export { PhotosSection as default } from '@/trips/detail/photos-section';

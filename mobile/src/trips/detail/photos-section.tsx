@@ -1,0 +1,93 @@
+import { formatTakenAt, inTakenOrder } from '@godwit/core/photos';
+import { countIfAny, inTrip, isDuring } from '@godwit/core/trips';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/button';
+import { columnStyle } from '@/components/screen';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { useRecords } from '@/data/records';
+import { usePullToRefresh } from '@/data/syncing';
+import { Thumbnail } from '@/photos/photo-image';
+import { PhotoTile } from '@/photos/photo-tile';
+import { UploadProgress } from '@/photos/upload-progress';
+import { useIsAtLeast } from '@/theme/layout';
+import { LIST_FOOT, LIST_PADDING } from '@/theme/tokens';
+
+import { askToLink } from '../link-sheet';
+import { useTrip } from './trip-context';
+
+const TILE_MARGIN = 2;
+
+export function PhotosSection(): ReactNode {
+  const trip = useTrip();
+  const tripId = trip.id;
+  const all = useRecords('photos');
+  const refresh = usePullToRefresh();
+  const [tablet, desktop] = [useIsAtLeast('tablet'), useIsAtLeast('desktop')];
+  const photos = inTakenOrder(inTrip(all, tripId));
+
+  function link(): void {
+    const loose = inTakenOrder(inTrip(all, null));
+    const during = loose.filter(({ takenAt }) => takenAt && isDuring(trip, takenAt.slice(0, 10)));
+    askToLink({
+      entity: 'photos',
+      tripId,
+      rows: [...new Set([...during, ...loose])],
+      likely: during.map(({ id }) => id),
+      optionOf: (photo) => ({
+        id: photo.id,
+        title: photo.caption ?? 'Photo',
+        detail: formatTakenAt(photo.takenAt),
+        leading: <Thumbnail photo={photo} style={styles.small} />,
+      }),
+    });
+  }
+
+  const header = (
+    <Column gap={12} style={styles.header}>
+      <Row gap={4}>
+        <Text colour="secondary" style={styles.count}>
+          {countIfAny(photos, 'photo') || 'No photos yet.'}
+        </Text>
+        <Button
+          compact
+          icon="plus"
+          label="Add photos"
+          onPress={() => router.push({ pathname: '/photos/add', params: { tripId } })}
+        />
+      </Row>
+      <UploadProgress />
+    </Column>
+  );
+  return (
+    <Column grow style={[columnStyle(desktop ? 'page' : 'content'), styles.unpadded]}>
+      <FlashList
+        testID="photo-grid"
+        data={photos}
+        numColumns={desktop ? 7 : tablet ? 5 : 3}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <PhotoTile photo={item} among={photos} style={styles.tile} />}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          inTrip(all, null).length > 0 ? <Button kind="text" icon="link" label="Link photos from your map" onPress={link} /> : null
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        {...refresh}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  unpadded: { paddingHorizontal: 0 },
+  content: { paddingHorizontal: LIST_PADDING - TILE_MARGIN, paddingBottom: LIST_FOOT },
+  header: { paddingHorizontal: TILE_MARGIN, paddingTop: 16, paddingBottom: 12 },
+  count: { flex: 1 },
+  tile: { aspectRatio: 1, margin: TILE_MARGIN },
+  small: { width: 44, height: 44 },
+});
