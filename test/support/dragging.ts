@@ -1,8 +1,15 @@
 const STEPS = 12;
+// A row can't be picked up until it has been measured, or while it is still settling from a drop.
+const REACHING_MS = 400;
 
 async function middleOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function reachFor(locator) {
+  await locator.hover({ trial: true });
+  await locator.evaluate((_, ms) => new Promise((resolve) => setTimeout(resolve, ms)), REACHING_MS);
 }
 
 async function pointerOn(page, kind) {
@@ -18,7 +25,7 @@ async function pointerOn(page, kind) {
 /** Drags from the middle of an element, by `mouse` or `touch`. `held` is awaited before letting go. */
 export async function drag(locator, kind, { dx = 0, dy = 0, held }) {
   const page = locator.page();
-  await locator.hover({ trial: true });
+  await reachFor(locator);
   const [from, pointer] = [await middleOf(locator), await pointerOn(page, kind)];
   await pointer.down(from);
   for (let step = 1; step <= STEPS; step += 1) {
@@ -30,6 +37,6 @@ export async function drag(locator, kind, { dx = 0, dy = 0, held }) {
 }
 
 export async function dragOnto(locator, target, kind) {
-  await locator.hover({ trial: true });
+  await reachFor(locator);
   await drag(locator, kind, { dy: (await middleOf(target)).y - (await middleOf(locator)).y });
 }

@@ -1,5 +1,5 @@
 import { type KeyboardEvent, type ReactNode, use, useLayoutEffect } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, type ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -68,6 +68,10 @@ export function DraggableList<T extends { id: string }>({
         customHandle
         scrollableRef={scroller ? scrollable : undefined}
         dragActivationDelay={0}
+        // A handle does nothing but drag, so a quick start must not be taken for scrolling.
+        dragActivationFailOffset={Infinity}
+        // The middle of a tall row may be far from the finger, or off the screen.
+        reorderTriggerOrigin="touch"
         activeItemScale={1.02}
         inactiveItemOpacity={1}
         itemEntering={null}
@@ -95,6 +99,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     outlineOffset: -4,
-    cursor: 'pointer',
+    ...Platform.select<object>({ web: { cursor: 'grab', touchAction: 'none' } }),
   },
 });

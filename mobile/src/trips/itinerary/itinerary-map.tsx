@@ -39,7 +39,7 @@ export function MapPreview({ itinerary, onPress }: { itinerary: Itinerary; onPre
   return (
     <Touchable aria-label="Open the itinerary’s map" shrink={0.98} onPress={onPress}>
       <MapBox>
-        <MapView still {...showing(itinerary)} {...framing(itinerary)} />
+        <MapView still inset={{ right: 28 }} {...showing(itinerary)} {...framing(itinerary)} />
         <Glass style={styles.expand}>
           <Icon name="maximize-2" size={14} />
         </Glass>
