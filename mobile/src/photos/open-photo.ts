@@ -16,8 +16,11 @@ export function openPhoto({ id }: Photo, among: readonly Photo[]): void {
 }
 
 /** The photos that the viewer goes through. One opened by its address comes with the rest of its trip. */
-export function useAlbum({ id, tripId }: Photo): Photo[] {
+export function useAlbum(open: Photo): Photo[] {
   const photos = useRecords('photos');
-  const [among] = useState(() => openedAmong);
-  return inTakenOrder(among.has(id) ? photos.filter((photo) => among.has(photo.id)) : inTrip(photos, tripId));
+  const [ids] = useState(() =>
+    openedAmong.has(open.id) ? openedAmong : new Set(inTrip(photos, open.tripId).map(({ id }) => id)),
+  );
+  // One that has just been deleted keeps its place until the viewer has moved on.
+  return inTakenOrder([open, ...photos.filter(({ id }) => id !== open.id && ids.has(id))]);
 }

@@ -10,15 +10,17 @@ import { themedStyles } from '@/theme/theme';
 
 const FADE_MS = 150;
 
-type Props = { uri: string | undefined; /** With this it shows at once, without fading in. */ onShown?: () => void };
+type Props = { uri: string | undefined; /** Shows all of it, in place of cropping it. */ whole?: boolean; /** With this it shows at once, without fading in. */ onShown?: () => void };
 
-/** A picture cropped to fill its parent. Whatever holds it gives it its name. */
-export function FillingImage({ uri, onShown }: Props): ReactNode {
+/** A picture that fills its parent. Whatever holds it gives it its name. */
+export function FillingImage({ uri, whole, onShown }: Props): ReactNode {
   if (!uri) return null;
   return (
     <Image
       key={uri}
       source={uri}
+      contentFit={whole ? 'contain' : 'cover'}
+      allowDownscaling={!whole}
       accessibilityLabel=""
       // The file is on this device already, and a second copy would outlive signing out.
       cachePolicy="memory"
