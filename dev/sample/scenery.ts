@@ -45,10 +45,7 @@ export const glints = (x: number, top: number, fill: string): string =>
   });
 
 export const peaks = (base: number, height: number, fill: string): string =>
-  shape(
-    `M0 900${times(13, (n) => `L${n * 100} ${base - chance(n + base) * height * (n % 2 ? 1 : 0.45)}`)}V900z`,
-    fill,
-  );
+  shape(`M0 900${times(13, (n) => `L${n * 100} ${base - chance(n + base) * height * (n % 2 ? 1 : 0.45)}`)}V900z`, fill);
 
 export function hills(base: number, height: number, fill: string): string {
   const rise = (x: number): number => Math.sin(x / 210 + base) + Math.sin(x / 120 + base * 2) * 0.35;
@@ -121,7 +118,10 @@ export const bridge = (fill: string): string =>
   line('M-700-150Q-250-130 0-400Q250-130 900-150', fill, 5) +
   times(25, (n) => line(`M0-395L${(n - 12) * 38}-120`, fill, 1.5)) +
   box(-900, -126, 1800, 16, fill) +
-  shape('M-74 0v-400h-8v-22h164v22h-8V0zM-54-140h44v-170q0-34-22-50q-22 16-22 50zM10-140h44v-170q0-34-22-50q-22 16-22 50z', fill);
+  shape(
+    'M-74 0v-400h-8v-22h164v22h-8V0zM-54-140h44v-170q0-34-22-50q-22 16-22 50zM10-140h44v-170q0-34-22-50q-22 16-22 50z',
+    fill,
+  );
 
 export const minaret = (wall: string, shade: string): string =>
   shape('M-62 0v-400h124V0zM-26-400v-76q26-44 52 0v76z', wall) +

@@ -51,7 +51,8 @@ async function seedTrip(api: ApiClient, plan: TripPlan, flights: AnyRecord[], to
   for (const [index, [scene, day, time, lat, lon, caption]] of photos.entries()) {
     const fields = { id: photoIds[index], fileId: randomUUID(), takenAt: `${dateOf(day)}T${time}:00` };
     const [photo] = await api.save('photos', { ...fields, tripId, lat, lon, caption });
-    for (const kind of FILE_KINDS) await uploadFile(api, 'photos', photo, await drawPicture(scene, PHOTO_SIDES[kind]), kind);
+    for (const kind of FILE_KINDS)
+      await uploadFile(api, 'photos', photo, await drawPicture(scene, PHOTO_SIDES[kind]), kind);
   }
 }
 

@@ -2,7 +2,25 @@ import { legOf, logOf, routeLabel } from '@godwit/core/flights';
 import { inOrder } from '@godwit/core/records';
 import { loadCities } from '@godwit/core/reference';
 import {
-  countdownOf, daysOf, describeStay, expiresTooSoon, findJourneys, fliesOutside, formatPoint, groupTrips, itineraryOf, itineraryOn, mapOfItinerary, moveAmong, nameOfPoint, outsideHint, placesOf, searchPlaces, tripFor, unlinkedByNearness, unlinkedDuring,
+  countdownOf,
+  daysOf,
+  describeStay,
+  expiresTooSoon,
+  findJourneys,
+  fliesOutside,
+  formatPoint,
+  groupTrips,
+  itineraryOf,
+  itineraryOn,
+  mapOfItinerary,
+  moveAmong,
+  nameOfPoint,
+  outsideHint,
+  placesOf,
+  searchPlaces,
+  tripFor,
+  unlinkedByNearness,
+  unlinkedDuring,
 } from '@godwit/core/trips';
 import { describe, expect, test } from 'vitest';
 
@@ -11,7 +29,11 @@ import { madeUpLog } from '../support/made-up-log.ts';
 import { attraction, CITIES, stop, trip } from '../support/trips.ts';
 
 const japan = trip('Japan', '2026-11-09', '2026-11-23');
-const logWith = (...lines) => logOf(lines.map((line) => (typeof line === 'string' ? flight(line) : line)), '2027-01-07');
+const logWith = (...lines) =>
+  logOf(
+    lines.map((line) => (typeof line === 'string' ? flight(line) : line)),
+    '2027-01-07',
+  );
 const names = (rows) => rows.map((row) => row.name ?? row.city);
 
 describe('a trip’s dates', () => {
@@ -42,8 +64,17 @@ describe('a trip’s dates', () => {
 
   test('a flight is outside the dates only when it can’t be within them', () => {
     const outside = (date, datePrecision) => fliesOutside(japan, legOf(flight(`${date} LHR HND`, { datePrecision })));
-    expect(['2026-11-08', '2026-11-09', '2026-11-23', '2026-11-24'].map((date) => outside(date))).toEqual([true, false, false, true]);
-    expect([outside('2026-11-01', 'month'), outside('2026-10-01', 'month'), outside('2026-01-01', 'year')]).toEqual([false, true, false]);
+    expect(['2026-11-08', '2026-11-09', '2026-11-23', '2026-11-24'].map((date) => outside(date))).toEqual([
+      true,
+      false,
+      false,
+      true,
+    ]);
+    expect([outside('2026-11-01', 'month'), outside('2026-10-01', 'month'), outside('2026-01-01', 'year')]).toEqual([
+      false,
+      true,
+      false,
+    ]);
   });
 
   test('a document that lasts through the last day is good for the trip', () => {
@@ -52,11 +83,20 @@ describe('a trip’s dates', () => {
   });
 
   test('only unlinked flights are offered, and half-typed dates offer none', () => {
-    const log = logWith('2025-01-01 LHR JFK', '2026-11-09 LHR HND', flight('2026-11-12 HND ITM', { tripId: japan.id }), '2026-11-24 HND LHR');
+    const log = logWith(
+      '2025-01-01 LHR JFK',
+      '2026-11-09 LHR HND',
+      flight('2026-11-12 HND ITM', { tripId: japan.id }),
+      '2026-11-24 HND LHR',
+    );
     expect(unlinkedDuring(log, japan).map(routeLabel)).toEqual(['LHR → HND']);
     expect(unlinkedByNearness(log, japan).map(routeLabel)).toEqual(['LHR → HND', 'HND → LHR', 'LHR → JFK']);
     expect(unlinkedDuring(log, { startDate: '', endDate: '23 No' })).toEqual([]);
-    expect(['23 No', '2026-11-23', '2026-11-24'].map((typed) => Boolean(outsideHint(japan, typed)))).toEqual([false, false, true]);
+    expect(['23 No', '2026-11-23', '2026-11-24'].map((typed) => Boolean(outsideHint(japan, typed)))).toEqual([
+      false,
+      false,
+      true,
+    ]);
   });
 });
 
@@ -64,25 +104,45 @@ describe('trips from the log', () => {
   const offered = (...lines) => findJourneys(logWith(...lines)).map(tripFor);
 
   test('there and back is a trip, which ends on the day that it lands', () => {
-    expect(offered('2026-10-12 LHR JFK', '2026-10-18 JFK LHR 19:00 06:50', '2026-11-09 LHR HND', '2026-11-23 HND LHR')).toEqual([
+    expect(
+      offered('2026-10-12 LHR JFK', '2026-10-18 JFK LHR 19:00 06:50', '2026-11-09 LHR HND', '2026-11-23 HND LHR'),
+    ).toEqual([
       { name: 'Tokyo, Nov 2026', startDate: '2026-11-09', endDate: '2026-11-23' },
       { name: 'New York, Oct 2026', startDate: '2026-10-12', endDate: '2026-10-19' },
     ]);
   });
 
   test.each([
-    ['is named for the longest stay', ['2026-03-01 LHR SIN', '2026-03-02 SIN SYD', '2026-03-20 SYD SIN', '2026-03-23 SIN LHR'], ['Sydney, Mar 2026']],
-    ['may come home from elsewhere, to another airport', ['2026-03-01 LHR LIS', '2026-03-09 MAD LGW'], ['Lisbon, Mar 2026']],
-    ['doesn’t swallow an earlier one-way flight', ['2026-03-01 LHR CDG', '2026-04-01 LHR LIS', '2026-04-05 LIS LHR'], ['Lisbon, Apr 2026']],
+    [
+      'is named for the longest stay',
+      ['2026-03-01 LHR SIN', '2026-03-02 SIN SYD', '2026-03-20 SYD SIN', '2026-03-23 SIN LHR'],
+      ['Sydney, Mar 2026'],
+    ],
+    [
+      'may come home from elsewhere, to another airport',
+      ['2026-03-01 LHR LIS', '2026-03-09 MAD LGW'],
+      ['Lisbon, Mar 2026'],
+    ],
+    [
+      'doesn’t swallow an earlier one-way flight',
+      ['2026-03-01 LHR CDG', '2026-04-01 LHR LIS', '2026-04-05 LIS LHR'],
+      ['Lisbon, Apr 2026'],
+    ],
     ['isn’t two flights a year apart', ['2025-03-01 LHR SYD', '2026-03-01 SYD LHR'], []],
     ['isn’t a hop across town', ['2026-03-01 LHR LGW'], []],
-    ['starts from a new home after a move', ['2024-03-01 LHR LIS', '2024-03-05 LIS LHR', '2024-12-01 LHR JFK', '2025-08-01 JFK LHR', '2025-08-15 LHR JFK'], ['London, Aug 2025', 'Lisbon, Mar 2024']],
+    [
+      'starts from a new home after a move',
+      ['2024-03-01 LHR LIS', '2024-03-05 LIS LHR', '2024-12-01 LHR JFK', '2025-08-01 JFK LHR', '2025-08-15 LHR JFK'],
+      ['London, Aug 2025', 'Lisbon, Mar 2024'],
+    ],
   ])('a journey %s', (_, lines, expected) => {
     expect(names(offered(...lines))).toEqual(expected);
   });
 
   test('a journey with a flight in a trip is not offered', () => {
-    expect(offered('2026-11-09 LHR HND', flight('2026-11-12 HND ITM', { tripId: japan.id }), '2026-11-23 KIX LHR')).toEqual([]);
+    expect(
+      offered('2026-11-09 LHR HND', flight('2026-11-12 HND ITM', { tripId: japan.id }), '2026-11-23 KIX LHR'),
+    ).toEqual([]);
   });
 
   test('in a long log no flight is offered twice, and making every trip leaves none to offer', () => {
@@ -106,20 +166,43 @@ describe('an itinerary', () => {
     attraction(tokyo, 'Tower', { day: '2026-11-12' }),
     attraction(tokyo, 'Market'),
   ];
-  const whole = itineraryOf([hiroshima, tokyo, kyoto], sights, logWith('2026-11-09 LHR HND', '2026-11-23 HND LHR').legs);
+  const whole = itineraryOf(
+    [hiroshima, tokyo, kyoto],
+    sights,
+    logWith('2026-11-09 LHR HND', '2026-11-23 HND LHR').legs,
+  );
   const outline = ({ stays, homeward }) => [
-    ...stays.flatMap(({ legs, number, city, attractions }) => [...legs.map(routeLabel), `${number} ${city}`, ...names(attractions)]),
+    ...stays.flatMap(({ legs, number, city, attractions }) => [
+      ...legs.map(routeLabel),
+      `${number} ${city}`,
+      ...names(attractions),
+    ]),
     ...homeward.map(routeLabel),
   ];
 
   test('runs from the flight out, through the stops in order, to the flight home', () => {
-    expect(outline(whole)).toEqual(['LHR → HND', '1 Tokyo', 'Temple', 'Tower', 'Market', '2 Kyoto', '3 Hiroshima', 'HND → LHR']);
+    expect(outline(whole)).toEqual([
+      'LHR → HND',
+      '1 Tokyo',
+      'Temple',
+      'Tower',
+      'Market',
+      '2 Kyoto',
+      '3 Hiroshima',
+      'HND → LHR',
+    ]);
   });
 
   test('with no dates, each flight comes before the stop that it flies towards', () => {
     const { legs } = logWith('2026-11-09 LHR SFO', '2026-11-16 SFO JFK', '2026-11-23 JFK LHR');
     const stops = [stop(japan, 'San Francisco'), stop(japan, 'New York')];
-    expect(outline(itineraryOf(stops, [], legs))).toEqual(['LHR → SFO', '1 San Francisco', 'SFO → JFK', '2 New York', 'JFK → LHR']);
+    expect(outline(itineraryOf(stops, [], legs))).toEqual([
+      'LHR → SFO',
+      '1 San Francisco',
+      'SFO → JFK',
+      '2 New York',
+      'JFK → LHR',
+    ]);
   });
 
   test.each([
@@ -158,7 +241,10 @@ describe('an itinerary', () => {
 
   test('a stay says as much as its dates allow', () => {
     expect([tokyo, { ...tokyo, depart: null }, { ...tokyo, depart: tokyo.arrive }, kyoto].map(describeStay)).toEqual([
-      '10–15 Nov 2026 · 5 nights', 'From 10 Nov 2026', '10 Nov 2026', '',
+      '10–15 Nov 2026 · 5 nights',
+      'From 10 Nov 2026',
+      '10 Nov 2026',
+      '',
     ]);
   });
 });
@@ -176,7 +262,14 @@ describe('places', () => {
 
   test('a trip offers each stop once or, with none, where it flies to', () => {
     const { legs } = logWith('2026-11-09 LHR HND', '2026-11-23 HND LHR');
-    expect(names(placesOf(['Kyoto', 'Hiroshima', 'Kyoto'].map((city) => stop(japan, city)), legs))).toEqual(['Kyoto', 'Hiroshima']);
+    expect(
+      names(
+        placesOf(
+          ['Kyoto', 'Hiroshima', 'Kyoto'].map((city) => stop(japan, city)),
+          legs,
+        ),
+      ),
+    ).toEqual(['Kyoto', 'Hiroshima']);
     expect(names(placesOf([], legs))).toEqual(['Tokyo']);
   });
 });

@@ -3,7 +3,7 @@ import { inOrder } from '@godwit/core/records';
 
 import { button, expect, field, shown, test } from '../support/browser.ts';
 import { drag, dragOnto } from '../support/dragging.ts';
-import { attraction, stop, trip } from '../support/trips.ts';
+import { attraction, CITIES, stop, trip } from '../support/trips.ts';
 
 const handle = (page, name) => button(page, `Reorder ${name}`);
 const namesOf = async (traveller, entity) => inOrder(await traveller.list(entity)).map((row) => row.city ?? row.name);
@@ -114,7 +114,7 @@ test('an attraction is added, ticked, moved to another stop, deleted and brought
   await expect(page.getByLabel('Map of 3 stops and 1 attraction')).toBeVisible();
 
   await page.getByRole('checkbox', { name: 'Done: Shrine' }).click();
-  await expect.poll(shrine).toMatchObject({ day: '2026-11-16', note: 'Go early', lat: 35.0211, done: true });
+  await expect.poll(shrine).toMatchObject({ day: '2026-11-16', note: 'Go early', lat: CITIES.Kyoto.lat, done: true });
 
   await button(page, /^Shrine/).click();
   await button(page, 'Stop: Kyoto').click();

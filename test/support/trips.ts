@@ -24,7 +24,8 @@ export const trip = (name = 'Autumn in Japan', startDate = '2026-11-09', endDate
 export const stop = ({ id }, city, arrive, depart) =>
   whole('stops', { tripId: id, order: ++places, city, ...CITIES[city], arrive, depart });
 
-export const attraction = ({ id }, name, fields) => whole('attractions', { stopId: id, order: ++places, name, ...fields });
+export const attraction = ({ id }, name, fields) =>
+  whole('attractions', { stopId: id, order: ++places, name, ...fields });
 
 export const photo = (inTrip, city, fields) =>
   whole('photos', { tripId: inTrip?.id, fileId: randomUUID(), ...CITIES[city], ...fields });

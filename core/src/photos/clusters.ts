@@ -37,7 +37,8 @@ export function clustersIn(photos: readonly Photo[], view: View, zoom = zoomLeve
     .getClusters(boundsOf(view), level)
     .map(({ properties, geometry }): Cluster => {
       const [lon, lat] = geometry.coordinates;
-      if ('photo' in properties) return { lat, lon, face: properties.photo, count: 1, photos: () => [properties.photo] };
+      if ('photo' in properties)
+        return { lat, lon, face: properties.photo, count: 1, photos: () => [properties.photo] };
       const members = (limit: number): Photo[] =>
         index.getLeaves(properties.cluster_id, limit).map((leaf) => leaf.properties.photo);
       return { lat, lon, face: members(1)[0], count: properties.point_count, photos: () => members(Infinity) };

@@ -39,7 +39,8 @@ export function itineraryOf(
 
 /** A stop with a date missing is taken to fill the time that its neighbours leave. */
 function isThereOn(stays: Stay[], index: number, date: string): boolean {
-  const datesOf = (others: Stay[]): string[] => others.flatMap(({ arrive, depart }) => [arrive ?? [], depart ?? []].flat());
+  const datesOf = (others: Stay[]): string[] =>
+    others.flatMap(({ arrive, depart }) => [arrive ?? [], depart ?? []].flat());
   const from = stays[index].arrive ?? datesOf(stays.slice(0, index)).at(-1) ?? date;
   const until = stays[index].depart ?? datesOf(stays.slice(index + 1)).at(0) ?? date;
   return from <= date && date <= until;

@@ -60,7 +60,10 @@ export function findJourneys({ legs }: Log): Journey[] {
   const runs: Journey[] = [];
   let away: { home: Airport; legs: Leg[] } | undefined;
   dated.forEach((leg, index) => {
-    if (away && (leg.flight.tripId || isAt(leg.from, away.home) || daysApart(dated[index - 1], leg) > LONGEST_STAY_DAYS))
+    if (
+      away &&
+      (leg.flight.tripId || isAt(leg.from, away.home) || daysApart(dated[index - 1], leg) > LONGEST_STAY_DAYS)
+    )
       away = undefined;
     const home = away?.home ?? homes.get(leg.year);
     if (!home || leg.flight.tripId) return;

@@ -14,16 +14,14 @@ export type Place = NamedPoint & { kind: 'city' | 'airport'; area: string; count
 /** Cities, then airports. */
 export function searchPlaces(cities: Cities, typed: string): Place[] {
   if (!typed.trim()) return [];
-  const towns = cities.search(typed, MOST_CITIES).map(
-    ({ name, region, country, lat, lon }): Place => ({
-      kind: 'city',
-      name,
-      area: region ?? '',
-      country: countryName(country),
-      lat,
-      lon,
-    }),
-  );
+  const towns = cities.search(typed, MOST_CITIES).map(({ name, region, country, lat, lon }): Place => ({
+    kind: 'city',
+    name,
+    area: region ?? '',
+    country: countryName(country),
+    lat,
+    lon,
+  }));
   const airports = searchAirports(typed, { limit: MOST_PLACES - towns.length }).map(
     ({ name, code, country, lat, lon }): Place => ({
       kind: 'airport',

@@ -64,7 +64,8 @@ export function MapScreen(): ReactNode {
   const framedPhotos = isFiltering(filter) || model.airports.length === 0 ? photos.shown : [];
   const { points } = focusOf(model, isFiltering(filter) ? 1 : HOME_SHARE[wide ? 'wide' : 'narrow']);
   const focus =
-    photos.focus ?? (chosen && selection === sought ? focusOf(mapOf(chosen)) : { points: [...points, ...framedPhotos] });
+    photos.focus ??
+    (chosen && selection === sought ? focusOf(mapOf(chosen)) : { points: [...points, ...framedPhotos] });
   const empty = log.legs.length === 0 && !hasPhotos;
   const panelHeight = PANEL_HEIGHT * (empty && !wide ? 2.6 : groupOpen ? 1.3 : 1);
   const panel = wide ? styles.panel : styles.whole;

@@ -10,7 +10,11 @@ import { themedStyles } from '@/theme/theme';
 
 const FADE_MS = 150;
 
-type Props = { uri: string | undefined; /** Shows all of it, in place of cropping it. */ whole?: boolean; /** With this it shows at once, without fading in. */ onShown?: () => void };
+type Props = {
+  uri: string | undefined;
+  /** Shows all of it, in place of cropping it. */ whole?: boolean;
+  /** With this it shows at once, without fading in. */ onShown?: () => void;
+};
 
 /** A picture that fills its parent. Whatever holds it gives it its name. */
 export function FillingImage({ uri, whole, onShown }: Props): ReactNode {

@@ -54,7 +54,13 @@ export function photoPins(photos: readonly Photo[], onGroup: (group: Photo[]) =>
 
 const useStyles = themedStyles((colours) => ({
   pin: { width: PIN_SIZE, height: PIN_SIZE, alignItems: 'center', justifyContent: 'center' },
-  mount: { width: THUMB_SIZE, height: THUMB_SIZE, padding: 2, borderRadius: CORNERS.input, backgroundColor: colours.card },
+  mount: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    padding: 2,
+    borderRadius: CORNERS.input,
+    backgroundColor: colours.card,
+  },
   thumb: { flex: 1 },
   badge: {
     position: 'absolute',

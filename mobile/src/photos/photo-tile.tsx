@@ -43,5 +43,12 @@ export function PhotoTile({ photo, among, style }: Props): ReactNode {
 
 const useStyles = themedStyles((colours) => ({
   active: { opacity: 0.85 },
-  mark: { position: 'absolute', right: 6, bottom: 6, padding: 5, borderRadius: CORNERS.pill, backgroundColor: colours.card },
+  mark: {
+    position: 'absolute',
+    right: 6,
+    bottom: 6,
+    padding: 5,
+    borderRadius: CORNERS.pill,
+    backgroundColor: colours.card,
+  },
 }));

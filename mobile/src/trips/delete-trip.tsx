@@ -13,7 +13,9 @@ import { useAction } from '@/components/use-action';
 import { useData } from '@/data/context';
 
 function fateOf({ length }: readonly unknown[], noun: string, kept: string | false): string {
-  return length === 0 ? `This trip has no ${noun}s` : `${formatCount(length, noun)} will ${kept || 'be deleted for good'}`;
+  return length === 0
+    ? `This trip has no ${noun}s`
+    : `${formatCount(length, noun)} will ${kept || 'be deleted for good'}`;
 }
 
 function DeleteChoices({ id, onDeleted }: { id: string; onDeleted: () => void }): ReactNode {

@@ -22,6 +22,17 @@ export function useTripColours(tripId: string): TripColours {
   return {
     fill,
     ink: scheme === 'dark' ? lighten(fill, 0.5) : fill,
-    banner: { sea: fill, ring: fill, halo: fill, land, visited: land, border: land, arc, chosen: arc, label, place: label },
+    banner: {
+      sea: fill,
+      ring: fill,
+      halo: fill,
+      land,
+      visited: land,
+      border: land,
+      arc,
+      chosen: arc,
+      label,
+      place: label,
+    },
   };
 }

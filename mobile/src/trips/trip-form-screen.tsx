@@ -55,7 +55,10 @@ export function TripFormScreen(): ReactNode {
       saveLabel="Save trip"
       onSave={save}
       remove={
-        edited && { label: 'Delete trip', onPress: async () => (await deleteTrip(edited)) && router.dismissTo('/trips') }
+        edited && {
+          label: 'Delete trip',
+          onPress: async () => (await deleteTrip(edited)) && router.dismissTo('/trips'),
+        }
       }
     >
       <FieldGroup title="Trip" detail="What it’s called, and when">

@@ -15,7 +15,13 @@ import { openTrip } from './actions';
 import { ON_TRIP_FILL, useTripColours } from './trip-colours';
 
 /** A trip in its own colour, at the head of a card. Set `alone` when no flights follow it. */
-export function TripStrip({ trip: { id, name, startDate, endDate }, alone }: { trip: Trip; alone: boolean }): ReactNode {
+export function TripStrip({
+  trip: { id, name, startDate, endDate },
+  alone,
+}: {
+  trip: Trip;
+  alone: boolean;
+}): ReactNode {
   const { fill } = useTripColours(id);
   const cities = placesOf(inTrip(useRecords('stops'), id), []);
   const photos = inTrip(useRecords('photos'), id);

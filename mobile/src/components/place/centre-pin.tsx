@@ -10,7 +10,12 @@ export function CentrePin({ size }: { size: number }): ReactNode {
   return (
     <View style={[styles.pin, { marginTop: -size, marginLeft: -size / 2 }]}>
       <Svg aria-hidden width={size} height={size} viewBox="0 0 40 40">
-        <Path d="M20 39C14 30 7 23 7 14a13 13 0 0 1 26 0c0 9-7 16-13 25Z" fill={primary} stroke={card} strokeWidth={2} />
+        <Path
+          d="M20 39C14 30 7 23 7 14a13 13 0 0 1 26 0c0 9-7 16-13 25Z"
+          fill={primary}
+          stroke={card}
+          strokeWidth={2}
+        />
         <Circle cx={20} cy={14} r={4.5} fill={card} />
       </Svg>
     </View>

@@ -55,7 +55,10 @@ function AddPhotos({ trip }: { trip: Trip }): ReactNode {
   const working = progress !== undefined;
 
   const placeAll = (some: Draft[], { lat, lon }: Point): void =>
-    change(some.map(({ id }) => id), { place: { lat, lon } });
+    change(
+      some.map(({ id }) => id),
+      { place: { lat, lon } },
+    );
   const dropPinFor = (some: Draft[]): void =>
     askForPin({
       title: some.length > 1 ? `Where were these ${some.length} taken?` : 'Where was it taken?',
@@ -75,12 +78,31 @@ function AddPhotos({ trip }: { trip: Trip }): ReactNode {
       onSave={saving.run}
     >
       <Row gap={8} wrap>
-        <Button kind="outlined" icon="image" label="Choose photos" disabled={working} onPress={() => attempt(() => choose('library'))} style={{ flexGrow: 1 }} />
-        <Button kind="outlined" icon="camera" label="Take one" disabled={working} onPress={() => attempt(() => choose('camera'))} style={{ flexGrow: 1 }} />
+        <Button
+          kind="outlined"
+          icon="image"
+          label="Choose photos"
+          disabled={working}
+          onPress={() => attempt(() => choose('library'))}
+          style={{ flexGrow: 1 }}
+        />
+        <Button
+          kind="outlined"
+          icon="camera"
+          label="Take one"
+          disabled={working}
+          onPress={() => attempt(() => choose('camera'))}
+          style={{ flexGrow: 1 }}
+        />
       </Row>
       {refused && (
         <Notice message={REFUSALS[refused]}>
-          <Button compact kind="outlined" label="Open Settings" onPress={() => attempt(() => pictures.openSettings?.())} />
+          <Button
+            compact
+            kind="outlined"
+            label="Open Settings"
+            onPress={() => attempt(() => pictures.openSettings?.())}
+          />
         </Notice>
       )}
       {leftOut.map((message) => (

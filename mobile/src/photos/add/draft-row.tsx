@@ -44,7 +44,13 @@ export function DraftRow({ draft, name, tickable, onChange, onPlace, onDiscard }
       <Preview jpeg={thumb} />
       <Column grow>
         <Row>
-          <Touchable aria-label={`Place of ${name}: ${where}`} shrink={1} onPress={onPlace} style={styles.line} activeStyle={styles.active}>
+          <Touchable
+            aria-label={`Place of ${name}: ${where}`}
+            shrink={1}
+            onPress={onPlace}
+            style={styles.line}
+            activeStyle={styles.active}
+          >
             <Text size="label" weight={600} colour={place ? 'text' : 'amberText'} numberOfLines={1}>
               {where}
             </Text>
@@ -66,7 +72,9 @@ export function DraftRow({ draft, name, tickable, onChange, onPlace, onDiscard }
               {caption ?? 'Add a caption'}
             </Text>
           </Touchable>
-          {tickable && <Checkbox label={`Choose ${name}`} checked={ticked} onChange={(on) => onChange({ ticked: on })} />}
+          {tickable && (
+            <Checkbox label={`Choose ${name}`} checked={ticked} onChange={(on) => onChange({ ticked: on })} />
+          )}
         </Row>
       </Column>
     </Card>

@@ -58,10 +58,22 @@ function PhotoViewer({ photo }: { photo: Photo }): ReactNode {
         <View style={styles.stage}>
           <Sized>{(size) => <Stage size={size} index={index} pages={pages} onStep={step} />}</Sized>
           {index > 0 && (
-            <IconButton kind="glass" icon="chevron-left" label="Previous photo" onPress={() => step(-1)} style={[styles.arrow, { left: 12 }]} />
+            <IconButton
+              kind="glass"
+              icon="chevron-left"
+              label="Previous photo"
+              onPress={() => step(-1)}
+              style={[styles.arrow, { left: 12 }]}
+            />
           )}
           {index < album.length - 1 && (
-            <IconButton kind="glass" icon="chevron-right" label="Next photo" onPress={() => step(1)} style={[styles.arrow, { right: 12 }]} />
+            <IconButton
+              kind="glass"
+              icon="chevron-right"
+              label="Next photo"
+              onPress={() => step(1)}
+              style={[styles.arrow, { right: 12 }]}
+            />
           )}
         </View>
         <View style={beside ? styles.side : { height: WORDS_HEIGHT * fontScale + mapHeight + bottom }}>

@@ -22,7 +22,10 @@ export function Stage({ size, index, pages, onStep }: StageProps): ReactNode {
     const target = select(surface.current);
     const gestures = zoom<HTMLDivElement, unknown>()
       .scaleExtent([1, MOST_ZOOM])
-      .translateExtent([[0, 0], [size.width, size.height]]);
+      .translateExtent([
+        [0, 0],
+        [size.width, size.height],
+      ]);
     const keepInFrame = gestures.constrain();
     let swiping = false;
     gestures

@@ -73,7 +73,9 @@ export function PhotosSection(): ReactNode {
         renderItem={({ item }) => <PhotoTile photo={item} among={photos} style={styles.tile} />}
         ListHeaderComponent={header}
         ListFooterComponent={
-          inTrip(all, null).length > 0 ? <Button kind="text" icon="link" label="Link photos from your map" onPress={link} /> : null
+          inTrip(all, null).length > 0 ? (
+            <Button kind="text" icon="link" label="Link photos from your map" onPress={link} />
+          ) : null
         }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}

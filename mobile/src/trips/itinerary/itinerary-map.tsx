@@ -25,7 +25,10 @@ const SPAN_KM = { one: 120, several: 4 };
 
 function framing(itinerary: Itinerary): { focus: Focus; focusKey: string } {
   const points = (mapOfItinerary(itinerary).markers ?? []).map(({ lat, lon }) => ({ lat, lon }));
-  return { focus: { points, spanKm: SPAN_KM[points.length > 1 ? 'several' : 'one'] }, focusKey: JSON.stringify(points) };
+  return {
+    focus: { points, spanKm: SPAN_KM[points.length > 1 ? 'several' : 'one'] },
+    focusKey: JSON.stringify(points),
+  };
 }
 
 function showing(itinerary: Itinerary, closeUp?: string): Pick<MapViewProps, 'model' | 'label'> {

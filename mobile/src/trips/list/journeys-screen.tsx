@@ -15,7 +15,11 @@ import { journeyKey, JourneyRow, useJourneys } from './journey-row';
 export function JourneysScreen(): ReactNode {
   const journeys = useJourneys(useLog());
   const header = (
-    <InnerHeader title="From your log" subtitle="Flights that leave home and come back" onBack={() => goBack('/trips')} />
+    <InnerHeader
+      title="From your log"
+      subtitle="Flights that leave home and come back"
+      onBack={() => goBack('/trips')}
+    />
   );
   return (
     <Screen scroll={false} header={header}>
@@ -24,7 +28,9 @@ export function JourneysScreen(): ReactNode {
         keyExtractor={journeyKey}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
-          <Column style={columnStyle()}><Text colour="secondary">There are no more journeys to make into trips.</Text></Column>
+          <Column style={columnStyle()}>
+            <Text colour="secondary">There are no more journeys to make into trips.</Text>
+          </Column>
         }
         renderItem={({ item, index }) => (
           <Column style={columnStyle()}>
