@@ -101,7 +101,7 @@ describe('a trip’s photos', () => {
 
 describe('pins', () => {
   const counts = (photos, centre, zoom) =>
-    clustersIn(photos, viewAtZoomLevel(PHONE, centre, zoom)).map(({ count }) => count);
+    clustersIn(photos, viewAtZoomLevel(PHONE, centre, zoom)).map((pin) => pin.photos.length);
 
   test('gather from afar and part up close, but photos of one spot stay under one pin', () => {
     const photos = ['Kyoto', 'Kyoto', 'Hiroshima'].map((city) => photo(null, city));
@@ -124,7 +124,7 @@ describe('pins', () => {
       lon: random.next() * 80,
     }));
     const clusters = clustersIn(photos, frame({ points: photos }, { width: 1440, height: 900 }, 'flat'));
-    const ids = clusters.flatMap((cluster) => cluster.photos()).map(({ id }) => id);
+    const ids = clusters.flatMap((cluster) => cluster.photos).map(({ id }) => id);
     expect(clusters.length).toBeLessThanOrEqual(NATIVE_BUDGET.pins);
     expect([ids.length, new Set(ids).size]).toEqual([5000, 5000]);
   });

@@ -78,8 +78,11 @@ describe('a trip’s dates', () => {
   });
 
   test('a document that lasts through the last day is good for the trip', () => {
-    const verdicts = ['2026-11-22', '2026-11-23', null].map((validTo) => expiresTooSoon(japan, { validTo }));
+    const verdicts = ['2026-11-22', '2026-11-23', null].map((validTo) =>
+      expiresTooSoon(japan, { validTo }, '2026-11-01'),
+    );
     expect(verdicts).toEqual([true, false, false]);
+    expect(expiresTooSoon(japan, { validTo: '2026-11-22' }, '2026-11-24')).toBe(false);
   });
 
   test('only unlinked flights are offered, and half-typed dates offer none', () => {

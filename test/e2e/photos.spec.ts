@@ -8,6 +8,8 @@ import { CITIES, photo, stop, trip } from '../support/trips.ts';
 const near = ({ lat, lon }) => ({ lat: expect.closeTo(lat, 3), lon: expect.closeTo(lon, 3) });
 const byTime = async (traveller) => (await traveller.list('photos')).sort((a, b) => a.takenAt.localeCompare(b.takenAt));
 
+test.use({ hasTouch: true });
+
 async function startAdding({ page, start, traveller }) {
   const [japan] = await traveller.save('trips', trip());
   await traveller.save('stops', stop(japan, 'Tokyo'), stop(japan, 'Kyoto'));
@@ -18,7 +20,11 @@ async function startAdding({ page, start, traveller }) {
 test.describe('on a wide screen', () => {
   test.use({ viewport: { width: 1440, height: 900 } });
 
-  test('acceptance 5: geotagged photos are pinned where they were taken, and a pin opens the viewer', async ({ page, start, traveller }) => {
+  test('acceptance 5: geotagged photos are pinned where they were taken, and a pin opens the viewer', async ({
+    page,
+    start,
+    traveller,
+  }) => {
     const cities = ['Tokyo', 'Sydney', 'New York', 'Buenos Aires'];
     await startAdding({ page, start, traveller });
     await choosePhotos(page, ...cities.map((city, n) => jpeg({ at: CITIES[city], taken: `2026:11:1${n} 23:50:00` })));
@@ -26,7 +32,9 @@ test.describe('on a wide screen', () => {
     await button(page, 'Save 4 photos').click();
     await expect
       .poll(() => byTime(traveller))
-      .toMatchObject(cities.map((city, n) => ({ ...near(CITIES[city]), takenAt: `2026-11-1${n}T23:50:00`, uploadState: 'done' })));
+      .toMatchObject(
+        cities.map((city, n) => ({ ...near(CITIES[city]), takenAt: `2026-11-1${n}T23:50:00`, uploadState: 'done' })),
+      );
 
     await openTab(page, 'Map');
     const pins = cities.map((_, n) => button(page, new RegExp(`^Photo: .* 1${n} Nov`)));
@@ -34,17 +42,29 @@ test.describe('on a wide screen', () => {
     const [tokyo, sydney, newYork, buenosAires] = await Promise.all(pins.map((pin) => pin.boundingBox()));
     // The flat map spaces longitudes evenly, and these four are framed across the Pacific.
     const degreesEast = ({ x }) => ((x - tokyo.x) / (newYork.x - tokyo.x)) * 146.3;
-    expect([degreesEast(sydney), degreesEast(buenosAires)]).toEqual([expect.closeTo(11.5, 0), expect.closeTo(161.9, 0)]);
+    expect([degreesEast(sydney), degreesEast(buenosAires)]).toEqual([
+      expect.closeTo(11.5, 0),
+      expect.closeTo(161.9, 0),
+    ]);
     expect(Math.min(sydney.y, buenosAires.y)).toBeGreaterThan(Math.max(tokyo.y, newYork.y) + 200);
 
     await pins[3].click();
     await expect(shown(page, 'Fri 13 Nov 2026 · 23:50 · Buenos Aires, Argentina')).toBeVisible();
     await expect(page.getByLabel('A pin at 34.6037° S, 58.3816° W')).toBeVisible();
-    await expect(page.getByRole('img', { name: /^Photo: Fri 13/ }).locator('img').last()).toHaveJSProperty('naturalWidth', 400);
+    await expect(
+      page
+        .getByRole('img', { name: /^Photo: Fri 13/ })
+        .locator('img')
+        .last(),
+    ).toHaveJSProperty('naturalWidth', 400);
   });
 });
 
-test('acceptance 6: a photo with no location can’t be saved until a pin is placed', async ({ page, start, traveller }) => {
+test('acceptance 6: a photo with no location can’t be saved until a pin is placed', async ({
+  page,
+  start,
+  traveller,
+}) => {
   await startAdding({ page, start, traveller });
   await choosePhotos(page, jpeg());
   await expect(shown(page, /^One photo has no location/)).toBeVisible();
@@ -58,7 +78,11 @@ test('acceptance 6: a photo with no location can’t be saved until a pin is pla
   await expect.poll(() => traveller.list('photos')).toMatchObject([{ ...near(CITIES.Sydney), takenAt: null }]);
 });
 
-test('photos with their locations stripped are placed several at a time, at the trip’s stops', async ({ page, start, traveller }) => {
+test('photos with their locations stripped are placed several at a time, at the trip’s stops', async ({
+  page,
+  start,
+  traveller,
+}) => {
   await startAdding({ page, start, traveller });
   await choosePhotos(page, ...[0, 1, 2].map((n) => jpeg({ at: { lat: 0, lon: 0 }, taken: `2026:11:1${n} 09:00:00` })));
   await expect(shown(page, /^3 photos have no location/)).toBeVisible();
@@ -70,7 +94,11 @@ test('photos with their locations stripped are placed several at a time, at the 
   await expect.poll(() => byTime(traveller)).toMatchObject([CITIES.Tokyo, CITIES.Kyoto, CITIES.Tokyo]);
 });
 
-test('photos go up at 2048 and 300 pixels, upright and never enlarged, behind a progress bar', async ({ page, start, traveller }) => {
+test('photos go up at 2048 and 300 pixels, upright and never enlarged, behind a progress bar', async ({
+  page,
+  start,
+  traveller,
+}) => {
   let letThrough;
   const heldUp = new Promise((resolve) => (letThrough = resolve));
   await page.route('**/media', (route) => heldUp.then(() => route.continue()));
@@ -87,14 +115,20 @@ test('photos go up at 2048 and 300 pixels, upright and never enlarged, behind a 
 
   const sizes = [];
   for (const path of (await byTime(traveller)).flatMap(({ storagePath, thumbPath }) => [storagePath, thumbPath])) {
-    const { width, height, exif } = await sharp(await (await traveller.call('GET', `/media/${path}`)).arrayBuffer()).metadata();
+    const { width, height, exif } = await sharp(
+      await (await traveller.call('GET', `/media/${path}`)).arrayBuffer(),
+    ).metadata();
     expect(exif).toBeUndefined();
     sizes.push(`${width}×${height}`);
   }
   expect(sizes).toEqual(['1024×2048', '150×300', '200×100', '200×100']);
 });
 
-test('an unreadable picture and the 501st are each explained, and the others are kept', async ({ page, start, traveller }) => {
+test('an unreadable picture and the 501st are each explained, and the others are kept', async ({
+  page,
+  start,
+  traveller,
+}) => {
   const [japan] = await traveller.save('trips', trip());
   await traveller.save('photos', ...Array.from({ length: 498 }, () => photo(japan, 'Kyoto')));
   await start(`/trips/${japan.id}/photos`);
@@ -104,14 +138,23 @@ test('an unreadable picture and the 501st are each explained, and the others are
   await button(page, 'Add photos').click();
   const good = await jpeg({ at: CITIES.Tokyo });
   await choosePhotos(page, good, { ...good, name: 'broken.jpg', buffer: Buffer.from('not a picture') }, good, good);
-  await expect(page.getByRole('alert')).toHaveText([/A trip holds up to 500 photos\. That leaves out the last one\./, /can’t read broken\.jpg/]);
+  await expect(page.getByRole('alert')).toHaveText([
+    /A trip holds up to 500 photos\. That leaves out the last one\./,
+    /can’t read broken\.jpg/,
+  ]);
   await button(page, 'Save 2 photos').click();
   await expect(shown(page, '500 photos')).toBeVisible();
 });
 
-test('photos that share a spot open from one pin, and the viewer swipes, zooms and edits them', async ({ page, start, traveller }) => {
+test('photos that share a spot open from one pin, and the viewer swipes, zooms and edits them', async ({
+  page,
+  start,
+  traveller,
+}) => {
   const [japan] = await traveller.save('trips', trip());
-  const photos = ['Gates', 'Grove', 'Pagoda'].map((caption, n) => photo(japan, 'Kyoto', { caption, takenAt: `2026-11-1${n}T09:00:00` }));
+  const photos = ['Gates', 'Grove', 'Pagoda'].map((caption, n) =>
+    photo(japan, 'Kyoto', { caption, takenAt: `2026-11-1${n}T09:00:00` }),
+  );
   await traveller.save('photos', ...photos);
   await start();
   await page.getByRole('switch', { name: 'Show 3 photos' }).click();
@@ -124,7 +167,9 @@ test('photos that share a spot open from one pin, and the viewer swipes, zooms a
   await drag(stage, 'touch', { dx: -120 });
   await expect(button(page, 'Caption: Grove')).toBeVisible();
   await page.keyboard.press('+');
+  await expect(stage.locator('[style*="scale(1.8)"]')).toBeVisible();
   await drag(stage, 'mouse', { dx: -120 });
+  await expect(shown(page, '2 of 3')).toBeVisible();
   await page.keyboard.press('ArrowLeft');
   await expect(shown(page, '1 of 3')).toBeVisible();
   await button(page, 'Next photo').click();
@@ -138,7 +183,9 @@ test('photos that share a spot open from one pin, and the viewer swipes, zooms a
   await field(page, 'Find a place').fill('sydney');
   await page.getByRole('option').first().click();
   await button(page, 'Drop pin').click();
-  await expect.poll(async () => (await byTime(traveller))[1]).toMatchObject({ caption: '<i>Bamboo</i> 🎋', ...near(CITIES.Sydney) });
+  await expect
+    .poll(async () => (await byTime(traveller))[1])
+    .toMatchObject({ caption: '<i>Bamboo</i> 🎋', ...near(CITIES.Sydney) });
   expect(await traveller.list('trips')).toMatchObject([{ coverPhotoId: photos[1].id }]);
 
   await button(page, 'Photo actions').click();

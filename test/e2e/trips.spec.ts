@@ -13,7 +13,11 @@ async function fillTrip(page, name, starts, ends) {
   await field(page, 'Ends').fill(ends);
 }
 
-test('acceptance 12: deleting a trip without its photos keeps its flights, unlinked', async ({ page, start, traveller }) => {
+test('acceptance 12: deleting a trip without its photos keeps its flights, unlinked', async ({
+  page,
+  start,
+  traveller,
+}) => {
   const [japan] = await traveller.save('trips', trip());
   const [kyoto] = await traveller.save('stops', stop(japan, 'Kyoto'));
   await traveller.save('attractions', attraction(kyoto, 'Shrine'));
@@ -55,8 +59,15 @@ test('photos kept from a deleted trip can be linked to another', async ({ page, 
   await expect(button(page, 'Photo: Mon 16 Nov 2026 · 07:26')).toBeInViewport();
 });
 
-test('a new trip refuses an end before its start, offers its flights, and only warns of others', async ({ page, start, traveller }) => {
-  await traveller.save('flights', ...['2026-11-09 LHR HND', '2026-11-15 HND CTS', '2026-11-24 HND LHR'].map((line) => flight(line)));
+test('a new trip refuses an end before its start, offers its flights, and only warns of others', async ({
+  page,
+  start,
+  traveller,
+}) => {
+  await traveller.save(
+    'flights',
+    ...['2026-11-09 LHR HND', '2026-11-15 HND CTS', '2026-11-24 HND LHR'].map((line) => flight(line)),
+  );
   await start('/trips');
   await fillTrip(page, 'Autumn in Japan', '9 Nov 2026', '8 Nov 2026');
   await button(page, 'Save trip').click();
@@ -80,6 +91,23 @@ test('a new trip refuses an end before its start, offers its flights, and only w
   await expect(button(page, /Autumn in Japan.*1 flight/)).toBeVisible();
 });
 
+test('a linked document that expires before the trip ends gets a warning', async ({ page, start, traveller }) => {
+  const [kenya] = await traveller.save('trips', trip('Kenya', '2099-02-06', '2099-02-17'));
+  await traveller.save(
+    'documents',
+    { type: 'visa', title: 'Visa', validTo: '2099-02-16' },
+    { type: 'insurance', title: 'Cover', validTo: '2099-02-17', tripId: kenya.id },
+  );
+  await start(`/trips/${kenya.id}/documents`);
+  await button(page, 'Link from your documents').click();
+  await expect(shown(page, 'Expires before this trip ends')).toHaveCount(0);
+  await page.getByRole('checkbox', { name: /^Visa/ }).click();
+  await button(page, 'Link 1 document').click();
+  await expect(shown(page, 'Expires before this trip ends')).toHaveCount(1);
+  await button(page, 'Add document').click();
+  await expect(button(page, 'Trip: Kenya')).toBeVisible();
+});
+
 test('a journey in the log becomes a trip in one tap, or is dismissed for good', async ({ page, start, traveller }) => {
   const lines = ['2026-10-12 LHR JFK', '2026-10-18 JFK LHR', '2026-11-09 LHR HND', '2026-11-23 HND LHR'];
   await traveller.save('flights', ...lines.map((line) => flight(line)));
@@ -98,7 +126,14 @@ test('a journey in the log becomes a trip in one tap, or is dismissed for good',
 test.describe('with the app installed', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('a trip built wholly offline, photo included, arrives complete on a second device', async ({ page, context, start, server, traveller, anotherDevice }) => {
+  test('a trip built wholly offline, photo included, arrives complete on a second device', async ({
+    page,
+    context,
+    start,
+    server,
+    traveller,
+    anotherDevice,
+  }) => {
     await start();
     await keptOffline(page);
     await context.setOffline(true);
@@ -132,6 +167,9 @@ test.describe('with the app installed', () => {
     await expect(button(second, 'Shrine')).toBeVisible();
     await openTab(second, 'Photos');
     await button(second, 'Photo: Gates').click();
-    await expect(second.getByRole('img', { name: 'Photo: Gates' }).locator('img').last()).toHaveJSProperty('naturalWidth', 400);
+    await expect(second.getByRole('img', { name: 'Photo: Gates' }).locator('img').last()).toHaveJSProperty(
+      'naturalWidth',
+      400,
+    );
   });
 });

@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 
-import { distanceKm, type Point } from '../geo/index.ts';
+import { distanceKm } from '../geo/index.ts';
 import { boundsOf, clamp, locator, NATIVE_BUDGET, type View, zoomLevelOf } from '../map/index.ts';
 import type { Photo } from '../records/index.ts';
 
@@ -8,8 +8,8 @@ import type { Photo } from '../records/index.ts';
 const CLUSTERING = { extent: 256, radius: 52, maxZoom: 17 };
 const ONE_SPOT_KM = 0.15;
 
-/** One pin. `face` is the photo that it shows. */
-export type Cluster = Point & { face: Photo; count: number; photos: () => Photo[] };
+/** One pin. It shows `face`, the photo nearest its middle, and stands where that was taken: the middle may be out at sea. */
+export type Cluster = { face: Photo; photos: Photo[] };
 
 type Index = Supercluster<{ photo: Photo }, Record<never, never>>;
 
@@ -33,17 +33,17 @@ function indexOf(photos: readonly Photo[]): Index {
 export function clustersIn(photos: readonly Photo[], view: View, zoom = zoomLevelOf(view)): Cluster[] {
   const index = indexOf(photos);
   const level = clamp(Math.floor(zoom), 0, CLUSTERING.maxZoom);
+  const locate = locator(view);
   const clusters = index
     .getClusters(boundsOf(view), level)
     .map(({ properties, geometry }): Cluster => {
+      if ('photo' in properties) return { face: properties.photo, photos: [properties.photo] };
       const [lon, lat] = geometry.coordinates;
-      if ('photo' in properties)
-        return { lat, lon, face: properties.photo, count: 1, photos: () => [properties.photo] };
-      const members = (limit: number): Photo[] =>
-        index.getLeaves(properties.cluster_id, limit).map((leaf) => leaf.properties.photo);
-      return { lat, lon, face: members(1)[0], count: properties.point_count, photos: () => members(Infinity) };
+      const members = index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.photo);
+      const distances = members.map((photo) => distanceKm(photo, { lat, lon }));
+      return { face: members[distances.indexOf(distances.reduce((a, b) => Math.min(a, b)))], photos: members };
     })
-    .filter(locator(view));
+    .filter(({ face }) => locate(face));
   return clusters.length > NATIVE_BUDGET.pins && level > 0 ? clustersIn(photos, view, level - 1) : clusters;
 }
 

@@ -49,9 +49,13 @@ export function fliesOutside({ startDate, endDate }: TripDates, { flight }: Leg)
   return date < start || date > end;
 }
 
-/** A document is good all through its last day. */
-export function expiresTooSoon({ endDate }: TripDates, { validTo }: Pick<TravelDocument, 'validTo'>): boolean {
-  return validTo !== null && validTo < endDate;
+/** A document is good all through its last day. Once the trip is over there is nothing to warn of. */
+export function expiresTooSoon(
+  { endDate }: TripDates,
+  { validTo }: Pick<TravelDocument, 'validTo'>,
+  today: string,
+): boolean {
+  return validTo !== null && validTo < endDate && today <= endDate;
 }
 
 /** What a form says, without refusing it, of a date that isn't on the trip. */

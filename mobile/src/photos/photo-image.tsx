@@ -30,7 +30,7 @@ export function FillingImage({ uri, whole, onShown }: Props): ReactNode {
       cachePolicy="memory"
       transition={onShown ? 0 : motionMs(FADE_MS)}
       onDisplay={onShown}
-      style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
+      style={StyleSheet.absoluteFill}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { formatCount } from '@godwit/core/format';
 import type { View as MapFrame } from '@godwit/core/map';
-import { type Cluster, clustersIn, photoLabel } from '@godwit/core/photos';
+import { clustersIn, photoLabel } from '@godwit/core/photos';
 import type { Photo } from '@godwit/core/records';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,7 +17,7 @@ import { Thumbnail } from './photo-image';
 const PIN_SIZE = 50;
 const THUMB_SIZE = 38;
 
-function PhotoPin({ cluster: { face, count }, onReady }: { cluster: Cluster; onReady: () => void }): ReactNode {
+function PhotoPin({ face, count, onReady }: { face: Photo; count: number; onReady: () => void }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.pin}>
@@ -38,16 +38,16 @@ function PhotoPin({ cluster: { face, count }, onReady }: { cluster: Cluster; onR
 /** A map's pins for these photos. A lone one opens the viewer, and one that holds several calls `onGroup`. */
 export function photoPins(photos: readonly Photo[], onGroup: (group: Photo[]) => void): (view: MapFrame) => Pin[] {
   return (view) =>
-    clustersIn(photos, view).map((cluster) => {
-      const { lat, lon, face, count } = cluster;
+    clustersIn(photos, view).map(({ face, photos: group }) => {
+      const count = group.length;
       return {
-        lat,
-        lon,
+        lat: face.lat,
+        lon: face.lon,
         key: `${face.id} ${count}`,
         label: count > 1 ? `${formatCount(count, 'photo')} here` : photoLabel(face),
         size: PIN_SIZE,
-        onPress: () => (count > 1 ? onGroup(cluster.photos()) : openPhoto(face, photos)),
-        draw: (onReady) => <PhotoPin cluster={cluster} onReady={onReady} />,
+        onPress: () => (count > 1 ? onGroup(group) : openPhoto(face, photos)),
+        draw: (onReady) => <PhotoPin face={face} count={count} onReady={onReady} />,
       };
     });
 }

@@ -4,36 +4,31 @@ import { inTrip } from '@godwit/core/trips';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/notice';
+import { askInSheet } from '@/components/ask-in-sheet';
 import { Answers } from '@/components/questions';
-import { closeSheet, showSheet } from '@/components/sheet';
 import { SwitchRow } from '@/components/switch-row';
 import { showToast } from '@/components/toast';
-import { useAction } from '@/components/use-action';
 import { useData } from '@/data/context';
+import { useProfile } from '@/data/records';
+import { unlock } from '@/documents/lock/lock-actions';
+import { useLockState } from '@/documents/lock/lock-state';
+import { CORNERS } from '@/theme/tokens';
 
-function fateOf({ length }: readonly unknown[], noun: string, kept: string | false): string {
-  return length === 0
-    ? `This trip has no ${noun}s`
-    : `${formatCount(length, noun)} will ${kept || 'be deleted for good'}`;
+/** The ids of each. */
+type Belongings = { photos: string[]; documents: string[] };
+
+function fateOf({ length }: string[], noun: string, kept: string | false): string {
+  if (length === 0) return `This trip has no ${noun}s`;
+  return `${formatCount(length, noun)} will ${kept || 'be deleted for good'}`;
 }
 
-function DeleteChoices({ id, onDeleted }: { id: string; onDeleted: () => void }): ReactNode {
-  const { engine, save } = useData();
-  // Only what the person was asked about can go, not what a sync brings while they decide.
-  const [photos] = useState(() => inTrip(engine.list('photos'), id));
-  const [documents] = useState(() => inTrip(engine.list('documents'), id));
+function DeleteChoices({
+  photos,
+  documents,
+  onGiveUp,
+}: Belongings & { onGiveUp: (them: Belongings) => void }): ReactNode {
   const [keepPhotos, setKeepPhotos] = useState(true);
   const [keepDocuments, setKeepDocuments] = useState(true);
-
-  const { run, busy, error } = useAction(async () => {
-    const givenUp = [...(keepPhotos ? [] : photos), ...(keepDocuments ? [] : documents)];
-    await save('trips', { id, deletedAt: new Date().toISOString(), alsoDelete: givenUp.map((record) => record.id) });
-    onDeleted();
-    closeSheet();
-    showToast('Trip deleted');
-  });
-
   return (
     <>
       <View style={styles.switches}>
@@ -52,23 +47,41 @@ function DeleteChoices({ id, onDeleted }: { id: string; onDeleted: () => void })
           onChange={setKeepDocuments}
         />
       </View>
-      {error !== undefined && <Notice message={error} />}
-      <Answers danger confirm="Delete trip" cancel="Keep it" busy={busy} onConfirm={run} />
+      <Answers
+        danger
+        confirm="Delete trip"
+        cancel="Keep it"
+        onConfirm={() => onGiveUp({ photos: keepPhotos ? [] : photos, documents: keepDocuments ? [] : documents })}
+      />
     </>
   );
 }
 
-/** Asks what to keep, and resolves to whether the trip was deleted. */
-export function deleteTrip({ id, name }: Trip): Promise<boolean> {
-  return new Promise((resolve) =>
-    showSheet({
-      title: `Delete “${name}”?`,
-      detail: 'Its itinerary goes for good. Its flights and checklists are kept.',
-      closeLabel: null,
-      onClose: () => resolve(false),
-      content: <DeleteChoices id={id} onDeleted={() => resolve(true)} />,
-    }),
-  );
+/** Gives a function that asks what to keep, and resolves to whether the trip was deleted. */
+export function useDeleteTrip(): (trip: Trip) => Promise<boolean> {
+  const { engine, save } = useData();
+  const user = useProfile();
+  const { locked } = useLockState();
+
+  return async ({ id, name }) => {
+    // Only what the person is asked about can go, not what a sync brings while they decide.
+    const idsOf = (entity: keyof Belongings): string[] => inTrip(engine.list(entity), id).map((record) => record.id);
+    const givenUp = await askInSheet<Belongings>(
+      {
+        title: `Delete “${name}”?`,
+        detail: 'Its itinerary goes for good. Its flights and checklists are kept.',
+        closeLabel: null,
+      },
+      (answer) => <DeleteChoices photos={idsOf('photos')} documents={idsOf('documents')} onGiveUp={answer} />,
+    );
+    if (!givenUp || (locked && givenUp.documents.length > 0 && !(await unlock(user)))) return false;
+    const alsoDelete = [...givenUp.photos, ...givenUp.documents];
+    await save('trips', { id, deletedAt: new Date().toISOString(), alsoDelete });
+    showToast('Trip deleted');
+    return true;
+  };
 }
 
-const styles = StyleSheet.create({ switches: { marginHorizontal: -14 } });
+const styles = StyleSheet.create({
+  switches: { marginHorizontal: -14, borderRadius: CORNERS.dialog, overflow: 'hidden' },
+});

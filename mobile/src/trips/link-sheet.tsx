@@ -11,6 +11,7 @@ import { closeSheet, showSheet } from '@/components/sheet';
 import { TickRow } from '@/components/tick-row';
 import { useAction } from '@/components/use-action';
 import { useData } from '@/data/context';
+import { CORNERS } from '@/theme/tokens';
 
 const PAGE_SIZE = 6;
 
@@ -79,4 +80,4 @@ export function askToLink<T>(props: Props<T>): void {
   });
 }
 
-const styles = StyleSheet.create({ rows: { marginHorizontal: -14 } });
+const styles = StyleSheet.create({ rows: { marginHorizontal: -14, borderRadius: CORNERS.dialog, overflow: 'hidden' } });

@@ -21,13 +21,14 @@ import { useLog } from '@/data/log';
 import { newId } from '@/device/ids';
 
 import { linking } from './actions';
-import { deleteTrip } from './delete-trip';
+import { useDeleteTrip } from './delete-trip';
 import { flightOption } from './link-sheet';
 
 export function TripFormScreen(): ReactNode {
   const params = useLocalSearchParams<{ id?: string }>();
   const { engine, saveAll } = useData();
   const log = useLog();
+  const deleteTrip = useDeleteTrip();
   const [edited] = useState(() => engine.find('trips', params.id ?? ''));
   const [leftOut, setLeftOut] = useState<Record<string, boolean>>({});
   const form = useForm({

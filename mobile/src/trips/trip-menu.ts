@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { showMenu } from '@/components/menu';
 
 import { editTrip } from './actions';
-import { deleteTrip } from './delete-trip';
+import { useDeleteTrip } from './delete-trip';
 
 function showOnMap(trip: string): void {
   const map = { pathname: '/', params: { trip } } as const;
@@ -13,19 +13,21 @@ function showOnMap(trip: string): void {
   else router.navigate(map);
 }
 
-export function showTripMenu(trip: Trip, onDeleted?: () => void): void {
-  showMenu({
-    title: trip.name,
-    detail: formatDateRange(trip.startDate, trip.endDate),
-    actions: [
-      { label: 'Edit trip', icon: 'edit-2', onPress: () => editTrip(trip.id) },
-      { label: 'Show on map', icon: 'globe', onPress: () => showOnMap(trip.id) },
-      {
-        label: 'Delete trip',
-        icon: 'trash-2',
-        danger: true,
-        onPress: async () => (await deleteTrip(trip)) && onDeleted?.(),
-      },
-    ],
-  });
+export function useTripMenu(): (trip: Trip, onDeleted?: () => void) => void {
+  const deleteTrip = useDeleteTrip();
+  return (trip, onDeleted) =>
+    showMenu({
+      title: trip.name,
+      detail: formatDateRange(trip.startDate, trip.endDate),
+      actions: [
+        { label: 'Edit trip', icon: 'edit-2', onPress: () => editTrip(trip.id) },
+        { label: 'Show on map', icon: 'globe', onPress: () => showOnMap(trip.id) },
+        {
+          label: 'Delete trip',
+          icon: 'trash-2',
+          danger: true,
+          onPress: async () => (await deleteTrip(trip)) && onDeleted?.(),
+        },
+      ],
+    });
 }

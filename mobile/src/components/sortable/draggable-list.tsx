@@ -17,8 +17,14 @@ const MOVES = [
 ];
 const STEPS: Record<string, number | undefined> = { ArrowUp: -1, ArrowDown: 1 };
 
+/** Under a finger a handle only drags. React's own touch listeners are passive, and couldn't stop the page scrolling. */
+function keepPageStill(grip: HTMLElement | null): void {
+  grip?.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false });
+}
+
 function Grip({ name, onStep }: { name: string; onStep: (step: number) => void }): ReactNode {
-  const keys = {
+  const inBrowser: object = {
+    ref: keepPageStill,
     onKeyDown(event: KeyboardEvent): void {
       const step = STEPS[event.key];
       if (!step) return;
@@ -35,7 +41,7 @@ function Grip({ name, onStep }: { name: string; onStep: (step: number) => void }
         aria-keyshortcuts="ArrowUp ArrowDown"
         accessibilityActions={MOVES}
         onAccessibilityAction={({ nativeEvent }) => onStep(STEPS[nativeEvent.actionName] ?? 0)}
-        {...(process.env.EXPO_OS === 'web' && keys)}
+        {...(process.env.EXPO_OS === 'web' && inBrowser)}
         style={styles.grip}
       >
         <Icon name="menu" size={18} colour="outline" />
@@ -99,6 +105,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     outlineOffset: -4,
-    ...Platform.select<object>({ web: { cursor: 'grab', touchAction: 'none' } }),
+    ...Platform.select<object>({ web: { cursor: 'grab' } }),
   },
 });

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chips';
+import { EmptyState } from '@/components/empty-state';
 import { useLeaveGuard } from '@/components/form';
 import { FormFrame } from '@/components/form-frame';
 import { goBack } from '@/components/header';
@@ -15,7 +16,6 @@ import { Notice } from '@/components/notice';
 import { Paged } from '@/components/paged';
 import { askForPin } from '@/components/place/pin-picker';
 import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
 import { attempt, showToast } from '@/components/toast';
 import { useAction } from '@/components/use-action';
 import { useLog } from '@/data/log';
@@ -27,6 +27,11 @@ import { DraftRow } from './draft-row';
 import { type Draft, useDrafts } from './use-drafts';
 
 const PAGE_SIZE = 24;
+
+const SOURCES = [
+  { source: 'library', label: 'Choose photos', icon: 'image' },
+  { source: 'camera', label: 'Take one', icon: 'camera' },
+] as const;
 
 const REFUSALS = {
   library: 'Godwit isn’t allowed to see your photos. Allow it in Settings, then try again.',
@@ -67,6 +72,17 @@ function AddPhotos({ trip }: { trip: Trip }): ReactNode {
       onDrop: (point) => placeAll(some, point),
     });
 
+  const sources = SOURCES.map(({ source, ...button }, index) => (
+    <Button
+      key={source}
+      {...button}
+      kind={index === 0 && drafts.length === 0 ? 'filled' : 'outlined'}
+      disabled={working}
+      onPress={() => attempt(() => choose(source))}
+      style={{ flexGrow: 1 }}
+    />
+  ));
+
   return (
     <FormFrame
       title="Add photos"
@@ -77,24 +93,19 @@ function AddPhotos({ trip }: { trip: Trip }): ReactNode {
       error={saving.error}
       onSave={saving.run}
     >
-      <Row gap={8} wrap>
-        <Button
-          kind="outlined"
+      {drafts.length > 0 ? (
+        <Row gap={8} wrap>
+          {sources}
+        </Row>
+      ) : (
+        <EmptyState
           icon="image"
-          label="Choose photos"
-          disabled={working}
-          onPress={() => attempt(() => choose('library'))}
-          style={{ flexGrow: 1 }}
-        />
-        <Button
-          kind="outlined"
-          icon="camera"
-          label="Take one"
-          disabled={working}
-          onPress={() => attempt(() => choose('camera'))}
-          style={{ flexGrow: 1 }}
-        />
-      </Row>
+          title="Put them on the map"
+          message="Each photo is pinned where it was taken. If one doesn’t say where that was, you can place it yourself."
+        >
+          {sources}
+        </EmptyState>
+      )}
       {refused && (
         <Notice message={REFUSALS[refused]}>
           <Button
@@ -108,11 +119,6 @@ function AddPhotos({ trip }: { trip: Trip }): ReactNode {
       {leftOut.map((message) => (
         <Notice key={message} message={message} />
       ))}
-      {drafts.length === 0 && !working && (
-        <Text colour="secondary">
-          Each photo is pinned where it was taken. If one doesn’t say where that was, you can place it yourself.
-        </Text>
-      )}
       {unplaced.length > 0 && (
         <Notice tone="amber" message={askWhere(unplaced.length, ticked.length)}>
           {places.map((place) => (

@@ -1,3 +1,4 @@
+import type { Bytes } from '@godwit/core/files';
 import { formatCount } from '@godwit/core/format';
 import type { Point } from '@godwit/core/geo';
 import { PHOTO_SIDES, placeTaken, timeTaken } from '@godwit/core/photos';
@@ -18,7 +19,7 @@ export type Source = 'library' | 'camera';
 export type Draft = {
   id: string;
   uri: string;
-  thumb: Uint8Array<ArrayBuffer>;
+  thumb: Bytes;
   takenAt: string | null;
   caption: string | null;
   place?: Point;
@@ -52,7 +53,7 @@ function tooMany(count: number): string {
 function unreadable(files: Picture[]): string {
   const names = files.flatMap(({ name }) => name ?? []);
   const named = names.length === files.length && names.length <= MOST_NAMED;
-  return `Godwit can’t read ${named ? names.join(', ') : formatCount(files.length, 'picture')}. Any others are kept.`;
+  return `Godwit can’t read ${named ? names.join(', ') : formatCount(files.length, 'picture')}, so ${files.length > 1 ? 'they’re' : 'it’s'} left out.`;
 }
 
 export function useDrafts(tripId: string): Drafts {
@@ -68,11 +69,15 @@ export function useDrafts(tripId: string): Drafts {
   }, []);
 
   /** One at a time, because a decoded picture is large. It stops if the screen is closed. */
-  async function workThrough<T>(verb: string, items: T[], work: (item: T) => Promise<unknown>): Promise<void> {
+  async function workThrough<T>(
+    verb: string,
+    items: T[],
+    work: (item: T, index: number) => Promise<unknown>,
+  ): Promise<void> {
     for (const [index, item] of items.entries()) {
       if (!open.current) return;
       setProgress({ label: `${verb} ${index + 1} of ${items.length}`, share: index / items.length });
-      await work(item).finally(() => setProgress(undefined));
+      await work(item, index).finally(() => setProgress(undefined));
     }
   }
 
@@ -84,14 +89,15 @@ export function useDrafts(tripId: string): Drafts {
     if (picked.refused) return;
 
     const failed: Picture[] = [];
-    await workThrough('Reading', picked.pictures.slice(0, room), (picture) =>
-      draftOf(picture).then(
+    const excess: Picture[] = [];
+    await workThrough('Reading', picked.pictures, async (picture, index) => {
+      if (index - failed.length >= room) return excess.push(picture);
+      return draftOf(picture).then(
         (draft) => setDrafts((earlier) => [...earlier, draft]),
         () => failed.push(picture),
-      ),
-    );
-    const excess = picked.pictures.length - room;
-    setLeftOut([excess > 0 ? tooMany(excess) : [], failed.length > 0 ? unreadable(failed) : []].flat());
+      );
+    });
+    setLeftOut([excess.length > 0 ? tooMany(excess.length) : [], failed.length > 0 ? unreadable(failed) : []].flat());
   }
 
   const discard = (id: string): void => setDrafts((all) => all.filter((draft) => draft.id !== id));

@@ -9,6 +9,7 @@ import { goBack, InnerHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { Sized } from '@/components/map/sized';
 import { MissingScreen } from '@/components/missing-screen';
+import { Stage } from '@/components/stage/stage';
 import { useData } from '@/data/context';
 import { useOpenRecord, useRecord } from '@/data/records';
 import { themedStyles } from '@/theme/theme';
@@ -18,7 +19,6 @@ import { useAlbum } from '../open-photo';
 import { FullPicture } from './full-picture';
 import { showPhotoMenu } from './photo-actions';
 import { PhotoDetails } from './photo-details';
-import { Stage } from './stage';
 
 const SHORT_SCREEN = 740;
 /** The caption, the date and the room round them. It is fixed, so that the picture doesn't jump from one photo to the next. */

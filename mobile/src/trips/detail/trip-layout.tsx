@@ -12,7 +12,7 @@ import { useOpenRecord } from '@/data/records';
 import { useIsAtLeast } from '@/theme/layout';
 import { themedStyles } from '@/theme/theme';
 
-import { showTripMenu } from '../trip-menu';
+import { useTripMenu } from '../trip-menu';
 import { SectionTabs } from './section-tabs';
 import { TripContext } from './trip-context';
 
@@ -21,6 +21,7 @@ export function TripLayout(): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const wide = useIsAtLeast('desktop');
+  const showTripMenu = useTripMenu();
   const trip = useOpenRecord('trips', useLocalSearchParams<{ id: string }>().id);
   if (!trip) return <MissingScreen noun="trip" />;
 

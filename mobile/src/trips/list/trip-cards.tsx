@@ -16,11 +16,12 @@ import { CORNERS } from '@/theme/tokens';
 
 import { openTrip } from '../actions';
 import { useTripColours } from '../trip-colours';
-import { showTripMenu } from '../trip-menu';
+import { useTripMenu } from '../trip-menu';
 import { TripBanner } from './trip-banner';
 import { countsOf, type TripSummary } from './trip-summary';
 
 function TripButton({ trip, style, ...props }: TouchableProps & Pick<TripSummary, 'trip'>): ReactNode {
+  const showTripMenu = useTripMenu();
   return (
     <Touchable
       {...props}
@@ -87,11 +88,12 @@ export function LeadTripCard(summary: TripSummary): ReactNode {
 
 export function TripCard(summary: TripSummary): ReactNode {
   const styles = useStyles();
-  const { trip } = summary;
+  const wide = useIsAtLeast('tablet');
+  const { trip, photos } = summary;
   const counts = countsOf(summary).map(({ icon, text }) => (icon === 'check-square' ? `${text} ticked` : text));
   return (
     <TripButton trip={trip}>
-      <TripBanner {...summary} style={[styles.banner, useIsAtLeast('tablet') && styles.tall]} />
+      <TripBanner {...summary} style={[styles.banner, (wide || photos.length > 0) && styles.tall]} />
       <Row gap={12} style={styles.body}>
         <CalendarTile top={formatDateAs(trip.startDate, 'MMM')} main={formatDateAs(trip.startDate, 'd')} />
         <Column grow>

@@ -1,0 +1,1 @@
+export { DocumentsSection as default } from '@/trips/detail/documents-section';
