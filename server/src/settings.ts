@@ -43,7 +43,9 @@ const settingsSchema = limitsSchema.extend({
   MASTER_KEY: masterKeySchema,
   HOST: z.string().default('localhost'),
   PORT: count.max(65_535).default(3000),
-  TRUSTED_PROXIES: list,
+  TRUSTED_PROXIES: list.pipe(
+    z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Give addresses or ranges, such as 10.0.0.0/8')),
+  ),
   GOOGLE_CLIENT_IDS: list,
   APPLE_CLIENT_IDS: list,
 });

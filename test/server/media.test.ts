@@ -10,10 +10,12 @@ import { apiClient } from '../../dev/api-client.ts';
 import { uploadFile, uploadForm } from '../../dev/upload.ts';
 import { startAppServer } from '../support/app-server.ts';
 import {
+  beginUpload,
   bytesIn,
   download,
   everyRow,
   filesIn,
+  PATIENTLY,
   pdfBytes,
   saveDocument,
   saveDocumentWithFile,
@@ -83,6 +85,26 @@ describe('an upload', () => {
     expect(await refusalOf(uploadForm('documents', await saveDocument(ada), await make()))).toEqual([status, code]);
     expect(await ada.list('documents')).toMatchObject([{ filePath: null }]);
     expect(adasFiles()).toEqual([]);
+  });
+
+  test('that is a picture under a PDF’s name is refused', async () => {
+    const form = uploadForm('documents', await saveDocument(ada), await picture('png'));
+    form.set('file', form.get('file'), 'visa.pdf');
+    expect(await refusalOf(form)).toEqual([415, 'file_type']);
+  });
+
+  test('that never says how long it is still stops at the limit', async () => {
+    const upload = await beginUpload(server.url, ada, await saveDocument(ada), pdfBytes(LIMITS.fileBytes + 100_000));
+    upload.finish();
+    expect(await upload.status).toBe(413);
+  });
+
+  test('that is abandoned half way leaves nothing', async () => {
+    const upload = await beginUpload(server.url, ada, await saveDocument(ada), pdfBytes(500_000));
+    await expect.poll(adasFiles, PATIENTLY).toHaveLength(1);
+    upload.abandon();
+    await expect.poll(adasFiles, PATIENTLY).toEqual([]);
+    expect(await ada.list('documents')).toMatchObject([{ filePath: null }]);
   });
 
   test('sent twice at once is stored once', async () => {

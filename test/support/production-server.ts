@@ -15,8 +15,15 @@ import { throwAwayDatabase } from './database.ts';
 
 const BUILT_SERVER = [join(import.meta.dirname, '../../server/dist/main.js')];
 
+/** Node's arguments for running one of the server's entry points without building it. */
+export const fromSource = (entry = 'main') => [
+  '--import',
+  'tsx',
+  join(import.meta.dirname, `../../server/src/${entry}.ts`),
+];
+
 /** A real SMTP listener that keeps what it is sent. */
-export async function startMailServer() {
+export async function startMailServer(port = 0) {
   const mails = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -27,7 +34,7 @@ export async function startMailServer() {
       done();
     },
   });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  await once(smtp.listen(port, '127.0.0.1'), 'listening');
   return {
     mails,
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
@@ -78,8 +85,24 @@ export async function startProductionServer(overrides = {}, nodeArguments = BUIL
   const logFile = join(folder, 'server.log');
   const running = await startProcess(settings, logFile, nodeArguments);
   async function stop() {
-    await running.stop();
+    await server.process.stop();
     await Promise.all([mail.stop(), database.drop(), rm(folder, { recursive: true })]);
   }
-  return { url: running.url, process: running, settings, database, mail, mails: mail.mails, logFile, stop };
+  /** Kills the process if it is still running, and starts another on the same port. */
+  async function restart(changes = {}) {
+    await server.process.stop();
+    server.process = await startProcess(Object.assign(settings, changes), logFile, nodeArguments);
+  }
+  const server = {
+    url: running.url,
+    process: running,
+    settings,
+    database,
+    mail,
+    mails: mail.mails,
+    logFile,
+    restart,
+    stop,
+  };
+  return server;
 }

@@ -1,8 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { join } from 'node:path';
 
-import { uploadFile } from '../../dev/upload.ts';
+import { uploadFile, uploadForm } from '../../dev/upload.ts';
+
+/** For polling on a busy machine. */
+export const PATIENTLY = { timeout: 15_000 };
 
 /** Bytes that pass for a PDF, of exactly this size. */
 export const pdfBytes = (size = 2000, text = '') =>
@@ -15,6 +19,19 @@ export async function saveDocument(api, fields = {}) {
 export async function saveDocumentWithFile(api, bytes = pdfBytes(), fields = {}) {
   const document = await saveDocument(api, fields);
   return { document, bytes, path: await uploadFile(api, 'documents', document, bytes) };
+}
+
+/** Sends the first half of an upload. `finish` sends the rest, and `status` is 0 if no answer comes. */
+export async function beginUpload(url, { accessToken }, document, bytes) {
+  const encoded = new Response(uploadForm('documents', document, bytes));
+  const headers = { authorization: `Bearer ${accessToken}`, 'content-type': encoded.headers.get('content-type') };
+  const body = Buffer.from(await encoded.arrayBuffer());
+  const sending = request(`${url}/media`, { method: 'POST', headers });
+  const status = new Promise((resolve) =>
+    sending.on('response', (response) => resolve(response.resume().statusCode)).on('error', () => resolve(0)),
+  );
+  sending.write(body.subarray(0, body.length >> 1));
+  return { status, finish: () => sending.end(body.subarray(body.length >> 1)), abandon: () => sending.destroy() };
 }
 
 export async function download(api, path) {
