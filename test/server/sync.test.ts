@@ -4,6 +4,7 @@ import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { startAppServer } from '../support/app-server.ts';
 import { flight } from '../support/flights.ts';
+import { madeUpLog } from '../support/made-up-log.ts';
 import { signIn } from '../support/travellers.ts';
 
 const TRIP = { name: 'Japan', startDate: '2026-05-09', endDate: '2026-05-23' };
@@ -170,4 +171,10 @@ test('the 50,001st flight is refused, and the others can still be edited', async
     'An account holds up to 50,000 flights.',
   );
   expect(await ada.save('flights', { ...own, seat: '1A', updatedAt: LATE })).toMatchObject([{ seat: '1A' }]);
+});
+
+test('a long log comes down whole, in pages', async () => {
+  const saved = await ada.save('flights', ...madeUpLog(2600));
+  expect((await pull()).hasMore).toBe(true);
+  expect(await ada.list('flights')).toEqual(saved);
 });

@@ -12,6 +12,8 @@ export type Leg = {
   /** The same for both directions between two airports. */
   route: string;
   year: number;
+  /** The departure's date and local time, read as if they were UTC. NaN without a day and a time. */
+  wallClock: number;
 };
 
 const legs = new WeakMap<Flight, Leg>();
@@ -40,13 +42,15 @@ export function legOf(flight: Flight): Leg {
       airline: airlineNameOf(flight),
       route: routeBetween(from.id, to.id),
       year: yearOf(flight.date),
+      wallClock:
+        flight.depLocal && isDatedToTheDay({ flight }) ? Date.parse(`${flight.date}T${flight.depLocal}Z`) : NaN,
     };
     legs.set(flight, leg);
   }
   return leg;
 }
 
-export function isDatedToTheDay({ flight }: Leg): boolean {
+export function isDatedToTheDay({ flight }: Pick<Leg, 'flight'>): boolean {
   return (flight.datePrecision ?? 'day') === 'day';
 }
 

@@ -1,5 +1,5 @@
 import { HOUR_MS, zoneOffset } from '../calendar/index.ts';
-import { departureOf, isDatedToTheDay, type Leg } from './leg.ts';
+import { departureOf, type Leg } from './leg.ts';
 
 // Chaining compares every pair, and nobody flies more than this in a day.
 const MOST_CHAINED = 40;
@@ -8,9 +8,8 @@ const ROUGH_ERROR_MS = 3 * HOUR_MS;
 
 const midsummerOffsets = new Map<string, number>();
 
-const isTimed = (leg: Leg): boolean => leg.flight.depLocal !== null && isDatedToTheDay(leg);
+const isTimed = (leg: Leg): boolean => !Number.isNaN(leg.wallClock);
 const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
-const wallClockOf = ({ flight }: Leg): number => Date.parse(`${flight.date}T${flight.depLocal}Z`);
 
 function roughOffsetOf({ from: { tz }, year }: Leg): number {
   const key = `${tz} ${year}`;
@@ -21,7 +20,7 @@ function roughOffsetOf({ from: { tz }, year }: Leg): number {
 
 // Asking for a zone's offset is slow, so only flights that leave close together get the exact answer.
 function byDeparture(a: Leg, b: Leg): number {
-  const onTheClock = wallClockOf(a) - wallClockOf(b);
+  const onTheClock = a.wallClock - b.wallClock;
   if (a.from.tz === b.from.tz || Math.abs(onTheClock) > 26 * HOUR_MS) return onTheClock;
   const roughly = onTheClock - roughOffsetOf(a) + roughOffsetOf(b);
   return (Math.abs(roughly) > ROUGH_ERROR_MS ? roughly : departureOf(a) - departureOf(b)) || onTheClock;

@@ -1,4 +1,4 @@
-import type { Leg } from '@godwit/core/flights';
+import { type Leg, legOf, logOf } from '@godwit/core/flights';
 import { formatDateRange, formatOrdinal } from '@godwit/core/format';
 import { focusOf, isOnMap, isPolar, mapOf } from '@godwit/core/map';
 import { router } from 'expo-router';
@@ -17,16 +17,17 @@ import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { attempt } from '@/components/toast';
 import { useData } from '@/data/context';
-import { useLog } from '@/data/log';
-import { useRecord } from '@/data/records';
+import { useRecord, useRecords } from '@/data/records';
 import { useSyncState } from '@/data/syncing';
+import { useToday } from '@/data/today';
+import { useIsAtLeast } from '@/theme/layout';
 import { themedStyles } from '@/theme/theme';
 
 import { deleteFlight, editFlight, FOLLOW_UP_ACTIONS, followUp } from './actions';
 import { countFlights } from './route-screen';
 import { Ticket } from './ticket';
 
-const MAP_HEIGHT = 300;
+const MAP_HEIGHT = { narrow: 280, wide: 380 };
 const OVERLAP = 44;
 
 /** A flight's map, ticket and actions. Without `onBack` it is a pane beside a list. */
@@ -34,7 +35,9 @@ export function FlightDetails({ leg, onBack }: { leg: Leg; onBack?: () => void }
   const styles = useStyles();
   const data = useData();
   const { top, bottom } = useSafeAreaInsets();
-  const { legs, today } = useLog();
+  const flights = useRecords('flights');
+  const today = useToday();
+  const wide = useIsAtLeast('tablet');
   const { flight, from, to, route } = leg;
   const trip = useRecord('trips', flight.tripId);
   const refusal = useSyncState(
@@ -42,14 +45,17 @@ export function FlightDetails({ leg, onBack }: { leg: Leg; onBack?: () => void }
   );
 
   const model = mapOf(flight.date > today ? { flown: [], upcoming: [leg] } : { flown: [leg], upcoming: [] });
-  const onRoute = legs.filter((other) => other.route === route);
+  const onRoute = logOf(
+    flights.filter((other) => legOf(other).route === route),
+    today,
+  ).legs;
   const nth = onRoute.findIndex((other) => other.flight.id === flight.id) + 1;
   const [main, ...lesser] = FOLLOW_UP_ACTIONS;
 
   return (
     <View style={styles.page}>
       <ScrollView contentContainerStyle={{ paddingBottom: bottom + 32 }}>
-        <View style={{ height: MAP_HEIGHT + top }}>
+        <View style={{ height: MAP_HEIGHT[wide ? 'wide' : 'narrow'] + top }}>
           <MapView
             still
             label={`The route from ${from.city} to ${to.city}`}

@@ -17,7 +17,7 @@ import { addFlight, openFlight } from '@/flights/actions';
 import { FlightDetails } from '@/flights/flight-details';
 import { NoFlights } from '@/flights/no-flights';
 import { countFlights } from '@/flights/route-screen';
-import { useIsAtLeast } from '@/theme/layout';
+import { useIsAtLeast, useIsWideBrowser } from '@/theme/layout';
 import { themedStyles } from '@/theme/theme';
 
 import { FilterBar } from './filter-bar';
@@ -28,6 +28,7 @@ export function TimelineScreen(): ReactNode {
   const log = useLog();
   const trips = useRecords('trips');
   const split = useIsAtLeast('split');
+  const hasSidebar = useIsWideBrowser();
   const [filter, setFilter] = useState<FlightFilter>({});
   const [filtersOpen, setFiltersOpen] = useState(false);
   const [chosenId, setChosenId] = useState<string>();
@@ -115,7 +116,7 @@ export function TimelineScreen(): ReactNode {
   return (
     <Row grow align="stretch">
       <Column grow style={split && styles.list}>
-        <Screen scroll={false} header={header} footer={<Fab label="Add flight" onPress={addFlight} />}>
+        <Screen scroll={false} header={header} footer={!hasSidebar && <Fab label="Add flight" onPress={addFlight} />}>
           <TimelineList
             log={log}
             rows={rows}

@@ -1,11 +1,19 @@
+import { once } from 'node:events';
+import { PassThrough, type Readable } from 'node:stream';
+
 import { type AnyRecord, ENTITIES, type Entity, RULES } from '@godwit/core/records';
+import { oneAtATime } from '@godwit/core/sync';
+import pg from 'pg';
 
 import type { Session } from '../auth/sessions.ts';
+import { type Database, firstRow } from '../db/pool.ts';
 import type { Services } from '../services.ts';
 import { unsealFields } from './sealed-fields.ts';
 import { TABLES } from './tables.ts';
 
 export const PAGE_ROWS = 2500;
+const FEW_ROWS = 100;
+const CHUNK_CHARACTERS = 60_000;
 
 type Row = { entity: Entity; record: string };
 
@@ -16,28 +24,61 @@ const CHANGES_SINCE = `select entity, record from (${ENTITIES.map(
       where user_id = $1 and synced_at > $2 order by synced_at limit $3)`,
 ).join(' union all ')}) changes order by synced_at limit $3`;
 
-/** A page of changes as JSON text. PostgreSQL writes each record, and only those with sealed fields are read on the way. */
+// An index alone answers this.
+const IS_LONG_READ = `select from (${ENTITIES.map((entity) => `select from ${entity} where user_id = $1 and synced_at > $2`).join(' union all ')}) changes offset ${FEW_ROWS} limit 1`;
+
+const longReads = oneAtATime();
+
+async function eachRow(db: Database, query: pg.QueryConfig, take: (row: Row) => void): Promise<void> {
+  const client = await db.connect();
+  let failure: unknown;
+  const reading = client.query(new pg.Query<Row>(query)).on('row', (row) => {
+    // Thrown from inside the socket's own handler, it would end the process.
+    try {
+      take(row);
+    } catch (error) {
+      failure ??= error;
+    }
+  });
+  await once(reading, 'end').finally(() => client.release());
+  if (failure) throw failure;
+}
+
+/**
+ * A page of changes as JSON. PostgreSQL writes each record, and only those with sealed fields are read on the way.
+ * Rows become bytes as they arrive, and long reads take turns, so that whole logs don't pile up in memory.
+ */
 export async function pullPage(
   { db, keyring }: Services,
   session: Session,
   since: string,
   limit: number,
-): Promise<string> {
+): Promise<string | Readable> {
   const { userId, clock, epoch, wrappedKey } = session;
-  const hasNews = clock.toISOString() > since;
-  const found = hasNews
-    ? (await db.query<Row>({ name: 'changes-since', text: CHANGES_SINCE, values: [userId, since, limit + 1] })).rows
-    : [];
-  const page = found.slice(0, limit);
+  let bytes: PassThrough | undefined;
+  let [text, count] = ['{"changes":[', 0];
+  let last: string | undefined;
 
-  let key: Buffer | undefined;
-  const changes = page.map(({ entity, record }) => {
-    if (!RULES[entity].sealedFields) return `{"entity":"${entity}","record":${record}}`;
-    key ??= keyring.unwrap(userId, wrappedKey);
-    return JSON.stringify({ entity, record: unsealFields(key, entity, JSON.parse(record) as AnyRecord) });
-  });
-  const last = page.at(-1);
-  const cursor = last ? (JSON.parse(last.record) as AnyRecord).syncedAt : since;
-  const rest = JSON.stringify({ cursor, hasMore: found.length > limit, serverTime: new Date(), epoch });
-  return `{"changes":[${changes.join(',')}],${rest.slice(1)}`;
+  function take({ entity, record }: Row): void {
+    if ((count += 1) > limit) return;
+    const plain = RULES[entity].sealedFields
+      ? JSON.stringify(unsealFields(keyring.unwrap(userId, wrappedKey), entity, JSON.parse(record) as AnyRecord))
+      : record;
+    text += `${last ? ',' : ''}{"entity":"${entity}","record":${plain}}`;
+    last = record;
+    if (text.length < CHUNK_CHARACTERS) return;
+    (bytes ??= new PassThrough()).write(text);
+    text = '';
+  }
+
+  if (clock.toISOString() > since) {
+    const read = (): Promise<void> =>
+      eachRow(db, { name: 'changes-since', text: CHANGES_SINCE, values: [userId, since, limit + 1] }, take);
+    const isLong = await firstRow(db, { name: 'is-long-read', text: IS_LONG_READ, values: [userId, since] });
+    await (isLong ? longReads(read) : read());
+  }
+
+  const cursor = last ? (JSON.parse(last) as AnyRecord).syncedAt : since;
+  text += `],${JSON.stringify({ cursor, hasMore: count > limit, serverTime: new Date(), epoch }).slice(1)}`;
+  return bytes?.end(text) ?? text;
 }
