@@ -10,6 +10,8 @@ const MOST_FRAMED_ROUTES = 60;
 const USUAL_SPAN_KM = 600;
 // How far round the globe the first point may be from the middle.
 const FURTHEST_TURN = 50 * RADIANS;
+const TILT = 0.45;
+const NEAR_THE_EDGE = 82;
 const WHOLE_WORLD: Point[] = [
   { lat: 30, lon: 0 },
   { lat: 60, lon: -110 },
@@ -71,10 +73,11 @@ function frameFlat(points: Point[], room: Size, span: number, least: number): Ca
 function frameGlobe(points: Point[], room: Size, span: number, least: number): Camera {
   const positions = points.map(toPosition);
   const middle = geoCentroid({ type: 'MultiPoint', coordinates: [positions[0], ...positions] });
-  const [lon, lat] = geoInterpolate(
-    positions[0],
-    middle,
-  )(Math.min(1, FURTHEST_TURN / geoDistance(positions[0], middle)));
+  const facing = geoInterpolate(positions[0], middle)(Math.min(1, FURTHEST_TURN / geoDistance(positions[0], middle)));
+  // Seen from straight above, every arc from home is a straight line. A tilt towards the equator shows their curve.
+  const reach = Math.max(...positions.map((position) => geoDistance(position, facing))) / RADIANS;
+  const tilt = clamp(Math.min(reach * TILT, NEAR_THE_EDGE - reach), 0, Math.abs(facing[1]));
+  const [lon, lat] = [facing[0], facing[1] - Math.sign(facing[1]) * tilt];
   const project = geoOrthographic().rotate([-lon, -lat]).scale(1).translate([0, 0]);
   const fits = positions.map((position) => {
     const [x, y] = project(position) ?? [0, 0];

@@ -1,6 +1,7 @@
 import { groupByCategory, groupHeading } from '@godwit/core/checklists';
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 
+import { ScrollerContext } from '@/components/scroller';
 import { SortableList } from '@/components/sortable/sortable-list';
 import { Column } from '@/components/stack';
 import { GroupLabel } from '@/components/text';
@@ -8,6 +9,9 @@ import { attempt, showToast } from '@/components/toast';
 
 import { chooseCategory } from './choose-category';
 import { type Line, type LineChange, LineRow } from './line-row';
+
+// The list makes room for a row only once it has measured it.
+const LAYOUT_MS = 200;
 
 type Props<T extends Line> = {
   lines: T[];
@@ -18,9 +22,23 @@ type Props<T extends Line> = {
   onDelete: (line: T) => Promise<() => unknown>;
 };
 
+/** Brings a line that was just added at the end into sight. One added from the web doesn't move the page. */
+function useFollowAdditions(last: Line | undefined, count: number): void {
+  const scroller = use(ScrollerContext);
+  const [id, fromWeb] = [last?.id, last?.updatedBy === 'web'];
+  const before = useRef({ id, count });
+  useEffect(() => {
+    const added = count > before.current.count && id !== before.current.id && !fromWeb;
+    before.current = { id, count };
+    const timer = added ? setTimeout(() => scroller?.scrollToEnd(), LAYOUT_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [id, fromWeb, count, scroller]);
+}
+
 /** The lines of a checklist or a template, under their categories. */
 export function LineList<T extends Line>({ lines, onChange, onMove, onDelete }: Props<T>): ReactNode {
   const groups = groupByCategory(lines);
+  useFollowAdditions(groups.at(-1)?.lines.at(-1), lines.length);
   return groups.map((group) => {
     const heading = groupHeading(group, groups);
     return (

@@ -11,15 +11,18 @@ export function keepAppOffline(onUpdateReady: (install: () => void) => void): vo
 
   const workbox = new Workbox(address);
   let chosenHere = false;
+  let hadWorker = navigator.serviceWorker.controller !== null;
   workbox.addEventListener('waiting', () =>
     onUpdateReady(() => {
       chosenHere = true;
       workbox.messageSkipWaiting();
     }),
   );
-  workbox.addEventListener('controlling', ({ isUpdate, isExternal }) => {
+  workbox.addEventListener('controlling', () => {
     if (chosenHere) window.location.reload();
-    else if (isUpdate || isExternal) onUpdateReady(() => window.location.reload());
+    // Another tab took the new version up.
+    else if (hadWorker) onUpdateReady(() => window.location.reload());
+    hadWorker = true;
   });
   // Both fail with no network, and are tried again on the next visit.
   workbox.register().catch(() => undefined);

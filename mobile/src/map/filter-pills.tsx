@@ -13,7 +13,7 @@ import { Touchable } from '@/components/touchable';
 import type { TouchableProps } from '@/components/touchable.types';
 import { chooseTrip } from '@/components/trip-field';
 import { useRecords } from '@/data/records';
-import { countFlights } from '@/flights/route-screen';
+import { countFlights } from '@/flights/descriptions';
 import { CORNERS } from '@/theme/tokens';
 
 type PillProps = TouchableProps & { label: string; icon: IconName; iconFirst?: boolean };

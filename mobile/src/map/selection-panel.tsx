@@ -2,9 +2,8 @@ import { type Leg, type Log, visitsOf } from '@godwit/core/flights';
 import { formatCount, formatDate, joinDetails } from '@godwit/core/format';
 import type { Selection } from '@godwit/core/map';
 import { airportById, shortAirportName } from '@godwit/core/reference';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Glass } from '@/components/glass';
 import { IconButton } from '@/components/icon-button';
@@ -12,7 +11,7 @@ import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useUnits } from '@/data/units';
 import { FlightRow } from '@/flights/flight-row';
-import { countFlights, describeRoute } from '@/flights/route-screen';
+import { countFlights, describeRoute } from '@/flights/descriptions';
 import { CORNERS } from '@/theme/tokens';
 
 const ROW_HEIGHT = 84;
@@ -64,7 +63,9 @@ export function SelectionPanel({ selection, legs, log, onClose }: Props): ReactN
         <IconButton icon="x" label="Close" onPress={onClose} />
       </Row>
       <View style={[styles.list, { height: Math.min(legs.length * ROW_HEIGHT * fontScale, height * 0.25) }]}>
-        <FlashList
+        <FlatList
+          initialNumToRender={4}
+          windowSize={5}
           key={selection.id}
           data={[...legs].reverse()}
           keyExtractor={({ flight }) => flight.id}

@@ -16,7 +16,7 @@ import { useRecords } from '@/data/records';
 import { addFlight, openFlight } from '@/flights/actions';
 import { FlightDetails } from '@/flights/flight-details';
 import { NoFlights } from '@/flights/no-flights';
-import { countFlights } from '@/flights/route-screen';
+import { countFlights } from '@/flights/descriptions';
 import { useIsAtLeast, useIsWideBrowser } from '@/theme/layout';
 import { themedStyles } from '@/theme/theme';
 
