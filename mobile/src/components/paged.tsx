@@ -5,7 +5,7 @@ import { Button } from './button';
 
 type Props<T> = { rows: readonly T[]; pageSize: number; children: (shown: T[]) => ReactNode };
 
-/** A list inside a form or a sheet, where it can't be virtualised. It shows one page more each time it is asked. */
+/** A list inside a form or a sheet, where it can't be virtualised. It shows twice as much each time it is asked. */
 export function Paged<T>({ rows, pageSize, children }: Props<T>): ReactNode {
   const [count, setCount] = useState(pageSize);
   return (
@@ -16,7 +16,7 @@ export function Paged<T>({ rows, pageSize, children }: Props<T>): ReactNode {
           kind="text"
           compact
           label={`Show more (${formatNumber(rows.length - count)})`}
-          onPress={() => setCount(count + pageSize)}
+          onPress={() => setCount(count * 2)}
         />
       )}
     </>

@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: CORNERS.card,
   },
   alone: { marginBottom: 8, borderRadius: CORNERS.card },
-  active: { opacity: 0.92 },
+  active: { filter: 'brightness(0.9)' },
   text: { color: ON_TRIP_FILL },
 });

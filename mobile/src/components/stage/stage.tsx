@@ -33,6 +33,7 @@ export function Stage({ size, index, pages, onStep }: StageProps): ReactNode {
   // Counted in pictures, so that it holds when the phone is turned.
   const position = useSharedValue(index);
   const held = useSharedValue(WHOLE);
+  const pulled = useSharedValue(0);
   useEffect(() => {
     position.set(withTiming(index, EASED));
     held.set(WHOLE);
@@ -50,7 +51,7 @@ export function Stage({ size, index, pages, onStep }: StageProps): ReactNode {
   };
 
   const pinch = Gesture.Pinch()
-    .withTestId('photo-pinch')
+    .withTestId('stage-pinch')
     .onChange(({ focalX, focalY, scaleChange }) => {
       'worklet';
       held.set(zoomedAbout(focalX, focalY, held.get().scale * scaleChange));
@@ -62,19 +63,21 @@ export function Stage({ size, index, pages, onStep }: StageProps): ReactNode {
       held.set(withTiming(zoomedAbout(x, y, held.get().scale > 1 ? 1 : TAP_ZOOM), EASED));
     });
   const pan = Gesture.Pan()
-    .withTestId('photo-pan')
+    .withTestId('stage-pan')
     .averageTouches(true)
     .onChange(({ changeX, changeY, numberOfPointers }) => {
       'worklet';
       const { x, y, scale } = held.get();
       if (scale > 1) held.set(inFrame(x + changeX, y + changeY, scale));
-      else if (numberOfPointers === 1) position.set(position.get() - changeX / width);
+      if (scale > 1 || numberOfPointers > 1) return;
+      pulled.set(pulled.get() - changeX);
+      position.set(position.get() - changeX / width);
     })
     .onEnd(() => {
       'worklet';
-      const pulled = (position.get() - index) * width;
-      const step = Math.sign(pulled);
-      if (Math.abs(pulled) > SWIPE_DISTANCE && places.includes(index + step)) scheduleOnRN(onStep, step);
+      const step = Math.abs(pulled.get()) > SWIPE_DISTANCE ? Math.sign(pulled.get()) : 0;
+      pulled.set(0);
+      if (step !== 0 && places.includes(index + step)) scheduleOnRN(onStep, step);
       else position.set(withTiming(index, EASED));
     });
 

@@ -10,6 +10,7 @@ import { useCities } from '@/components/place/use-cities';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { TOUCH_SIZE } from '@/theme/tokens';
 
 import { askForCaption } from '../caption';
 import { FillingImage } from '../photo-image';
@@ -44,13 +45,7 @@ export function DraftRow({ draft, name, tickable, onChange, onPlace, onDiscard }
       <Preview jpeg={thumb} />
       <Column grow>
         <Row>
-          <Touchable
-            aria-label={`Place of ${name}: ${where}`}
-            shrink={1}
-            onPress={onPlace}
-            style={styles.line}
-            activeStyle={styles.active}
-          >
+          <Touchable aria-label={`Place of ${name}: ${where}`} shrink={0.98} onPress={onPlace} style={styles.line}>
             <Text size="label" weight={600} colour={place ? 'text' : 'amberText'} numberOfLines={1}>
               {where}
             </Text>
@@ -63,10 +58,9 @@ export function DraftRow({ draft, name, tickable, onChange, onPlace, onDiscard }
         <Row>
           <Touchable
             aria-label={caption ? `Caption of ${name}: ${caption}` : `Add a caption to ${name}`}
-            shrink={1}
+            shrink={0.98}
             onPress={() => askForCaption(caption, (text) => onChange({ caption: text }))}
             style={styles.line}
-            activeStyle={styles.active}
           >
             <Text size="label" weight={caption ? 400 : 600} colour={caption ? 'text' : 'primary'} numberOfLines={2}>
               {caption ?? 'Add a caption'}
@@ -84,6 +78,5 @@ export function DraftRow({ draft, name, tickable, onChange, onPlace, onDiscard }
 const styles = StyleSheet.create({
   card: { paddingLeft: 8, paddingVertical: 4, flexDirection: 'row', alignItems: 'center', gap: 12 },
   preview: { width: 80, height: 80, borderRadius: 8, overflow: 'hidden' },
-  line: { flex: 1, minHeight: 44, justifyContent: 'center' },
-  active: { opacity: 0.7 },
+  line: { flex: 1, minHeight: TOUCH_SIZE, justifyContent: 'center' },
 });

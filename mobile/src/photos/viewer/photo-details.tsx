@@ -26,10 +26,9 @@ export function PhotoDetails({ photo, mapHeight }: { photo: Photo; mapHeight: nu
       <Touchable
         aria-label={caption ? `Caption: ${caption}` : undefined}
         accessibilityHint="Edits the caption"
-        shrink={1}
+        shrink={0.98}
         onPress={() => editCaption(data, photo)}
         style={styles.caption}
-        activeStyle={styles.active}
       >
         <Text weight={600} colour={caption ? 'text' : 'primary'} style={styles.words}>
           {caption ?? 'Add a caption'}
@@ -50,5 +49,4 @@ const styles = StyleSheet.create({
   caption: { minHeight: TOUCH_SIZE, paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flex: 1 },
   facts: { marginTop: -6, marginBottom: 12 },
-  active: { opacity: 0.7 },
 });

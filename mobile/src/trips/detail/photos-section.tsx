@@ -1,5 +1,6 @@
+import { formatCount } from '@godwit/core/format';
 import { formatTakenAt, inTakenOrder } from '@godwit/core/photos';
-import { countIfAny, inTrip, isDuring } from '@godwit/core/trips';
+import { inTrip, isDuring } from '@godwit/core/trips';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -30,6 +31,8 @@ export function PhotosSection(): ReactNode {
   const [tablet, desktop] = [useIsAtLeast('tablet'), useIsAtLeast('desktop')];
   const photos = inTakenOrder(inTrip(all, tripId));
 
+  const add = (): void => router.push({ pathname: '/photos/add', params: { tripId } });
+
   function link(): void {
     const loose = inTakenOrder(inTrip(all, null));
     const during = loose.filter(({ takenAt }) => takenAt && isDuring(trip, takenAt.slice(0, 10)));
@@ -49,17 +52,19 @@ export function PhotosSection(): ReactNode {
 
   const header = (
     <Column gap={12} style={styles.header}>
-      <Row gap={4}>
-        <Text colour="secondary" style={styles.count}>
-          {countIfAny(photos, 'photo') || 'No photos yet.'}
-        </Text>
-        <Button
-          compact
-          icon="plus"
-          label="Add photos"
-          onPress={() => router.push({ pathname: '/photos/add', params: { tripId } })}
-        />
-      </Row>
+      {photos.length > 0 ? (
+        <Row gap={4}>
+          <Text colour="secondary" style={styles.count}>
+            {formatCount(photos.length, 'photo')}
+          </Text>
+          <Button compact icon="plus" label="Add photos" onPress={add} />
+        </Row>
+      ) : (
+        <>
+          <Text colour="secondary">No photos yet. Each one is pinned on your map where it was taken.</Text>
+          <Button kind="outlined" icon="plus" label="Add photos" onPress={add} />
+        </>
+      )}
       <UploadProgress />
     </Column>
   );

@@ -56,6 +56,7 @@ const useStyles = themedStyles((colours) => ({
   bar: {
     minHeight: 72,
     paddingHorizontal: 24,
+    paddingVertical: 8,
     justifyContent: 'center',
     borderBottomWidth: 1,
     borderBottomColor: colours.divider,

@@ -52,7 +52,12 @@ export function ItinerarySection(): ReactNode {
   const days = (
     <DayPicker itinerary={whole} dates={dates} today={today} chosen={day} onChoose={chooseDay} rail={rail} />
   );
-  const openMap = (): void => router.push({ pathname: '/trips/[id]/map', params: { id: trip.id, day } });
+  const preview = !split && shown.stays.length > 0 && (
+    <MapPreview
+      itinerary={shown}
+      onPress={() => router.push({ pathname: '/trips/map', params: { id: trip.id, day } })}
+    />
+  );
 
   return (
     <Row grow align="stretch">
@@ -60,13 +65,14 @@ export function ItinerarySection(): ReactNode {
       <Column grow>
         <SectionScroller>
           {!rail && days}
-          {!split && <MapPreview itinerary={shown.stays.length > 0 ? shown : whole} onPress={openMap} />}
-          {day !== undefined && (
+          {day === undefined ? (
+            preview
+          ) : (
             <Row gap={8} style={styles.day}>
               <Text role="heading" aria-level={2} weight={600} style={styles.date}>
-                {joinDetails(day === today && 'Today', formatDateAs(day, 'EEEE d MMM'))}
+                {joinDetails(day === today && 'Today', formatDateAs(day, 'EEE d MMM'))}
               </Text>
-              {!rail && <Button kind="text" compact label="Whole trip" onPress={chooseDay} />}
+              <Button kind="text" compact label="Whole trip" onPress={chooseDay} />
             </Row>
           )}
           {shown.stays.length + shown.homeward.length > 0 ? (
@@ -74,6 +80,7 @@ export function ItinerarySection(): ReactNode {
           ) : (
             <Text colour="secondary">Nothing is planned for this day.</Text>
           )}
+          {day !== undefined && preview}
           <Button kind="outlined" icon="plus" label="Add stop" onPress={() => addStop(trip.id)} />
         </SectionScroller>
       </Column>

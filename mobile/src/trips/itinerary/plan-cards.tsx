@@ -47,7 +47,7 @@ function MovableCard({ noun, name, handle, onEdit, onDelete, children }: CardPro
         onPress={onEdit}
         onLongPress={showActions}
         style={[styles.padded, styles.text]}
-        activeStyle={styles.faded}
+        activeStyle={styles.active}
       >
         {children}
       </Touchable>
@@ -155,7 +155,7 @@ export function FlightCard({ leg }: { leg: Leg }): ReactNode {
         shrink={0.98}
         onPress={() => openFlight(leg)}
         style={[styles.padded, styles.flight]}
-        activeStyle={styles.faded}
+        activeStyle={styles.active}
       >
         <Row gap={8}>
           <Text weight="mono">{from.code}</Text>
@@ -175,8 +175,8 @@ const useStyles = themedStyles((colours) => ({
   attraction: { borderRadius: CORNERS.card, backgroundColor: colours.card, boxShadow: colours.cardShadow },
   flight: { borderWidth: 1.5, borderColor: colours.primaryFaded, backgroundColor: colours.page },
   padded: { paddingHorizontal: 14, paddingVertical: 12, borderRadius: CORNERS.card },
-  text: { flex: 1, paddingRight: 0 },
-  faded: { opacity: 0.8 },
+  text: { flex: 1, paddingRight: 4 },
+  active: { backgroundColor: colours.quiet },
   handle: { paddingTop: 2 },
   note: { paddingTop: 4 },
   disc: {

@@ -2,7 +2,7 @@ import type { Log } from '@godwit/core/flights';
 import { formatCount, formatDateRange, joinDetails } from '@godwit/core/format';
 import { findJourneys, type Journey, tripFor } from '@godwit/core/trips';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/chips';
 import { IconButton } from '@/components/icon-button';
@@ -15,6 +15,8 @@ import { newId } from '@/device/ids';
 import { createRemembered } from '@/device/remembered';
 
 import { linking, openTrip } from '../actions';
+
+const ROOM_FOR_WORDS = 380;
 
 const useDismissed = createRemembered<Record<string, boolean | undefined>>('dismissed-journeys', {});
 
@@ -34,7 +36,10 @@ export function useJourneys(log: Log): Journey[] {
 
 export function JourneyRow({ journey }: { journey: Journey }): ReactNode {
   const { saveAll } = useData();
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= ROOM_FOR_WORDS;
   const trip = tripFor(journey);
+  const label = `Make trip: ${trip.name}`;
   const { run } = useAction(() =>
     attempt(async () => {
       const id = newId();
@@ -49,7 +54,11 @@ export function JourneyRow({ journey }: { journey: Journey }): ReactNode {
       style={styles.row}
       trailing={
         <Row>
-          <Chip label="Make trip" aria-label={`Make trip: ${trip.name}`} onPress={run} />
+          {roomy ? (
+            <Chip label="Make trip" aria-label={label} onPress={run} />
+          ) : (
+            <IconButton icon="plus" label={label} onPress={run} />
+          )}
           <IconButton
             kind="bare"
             icon="x"

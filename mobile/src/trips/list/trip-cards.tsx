@@ -50,7 +50,7 @@ export function LeadTripCard(summary: TripSummary): ReactNode {
         <Row gap={12} align="flex-end">
           <Column grow gap={2} align="flex-start">
             {isDuring(trip, today) ? <Tag tone="amber" label="Under way" /> : <Tag label="Next trip" />}
-            <Text size={wide ? 'heading' : 'title'} numberOfLines={2} style={styles.leadName}>
+            <Text size={wide ? 'heading' : 'title'} numberOfLines={3} style={styles.leadName}>
               {trip.name}
             </Text>
             <Text size="label" colour="secondary" numberOfLines={2}>

@@ -1,1 +1,0 @@
-export { MapSection as default } from '@/trips/itinerary/map-section';

@@ -1,0 +1,1 @@
+export { ItineraryMapScreen as default } from '@/trips/itinerary/itinerary-map-screen';

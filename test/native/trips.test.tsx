@@ -1,0 +1,49 @@
+import { inOrder } from '@godwit/core/records';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { flight } from '../support/flights.ts';
+import { layOutMaps, press, renderApp, settle } from '../support/native/render-app.tsx';
+import { attraction, stop, trip } from '../support/trips.ts';
+
+test('a journey becomes a trip offline, and deleting the trip keeps its flights', async () => {
+  const flights = [flight('2026-11-09 LHR HND'), flight('2026-11-23 HND LHR')];
+  const { stored } = await renderApp('/trips', { flights });
+  await press('Make trip: Tokyo, Nov 2026');
+  await layOutMaps();
+  await press(/Tokyo, Nov 2026/);
+  await press('Flights', 'tab');
+  expect(screen.getByRole('button', { name: /^HND to LHR/ })).toBeOnTheScreen();
+
+  await press('Trip actions');
+  await press(/Delete trip/);
+  await press('Delete trip');
+  expect(screen.getByText('No trips yet')).toBeOnTheScreen();
+  expect(await stored('flights')).toMatchObject([{ tripId: null }, { tripId: null }]);
+});
+
+test('a drag reorders stops, and a screen reader’s action reorders attractions', async () => {
+  const japan = trip();
+  const stops = [stop(japan, 'Tokyo'), stop(japan, 'Kyoto')];
+  const attractions = ['Temple', 'Tower'].map((name) => attraction(stops[0], name));
+  const { stored } = await renderApp(`/trips/${japan.id}`, { trips: [japan], stops, attractions });
+  await layOutMaps();
+  expect(screen.getByLabelText('Map of 2 stops and 0 attractions')).toBeOnTheScreen();
+
+  fireEvent(screen.getAllByTestId('sortable')[0], 'dragEnd', { key: stops[1].id, fromIndex: 1, toIndex: 0 });
+  const handle = screen.getByRole('button', { name: 'Reorder Tower' });
+  const { name: actionName } = handle.props.accessibilityActions.find(({ label }) => label === 'Move up');
+  fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName } });
+  await settle();
+  expect(inOrder(await stored('stops'))).toMatchObject([{ city: 'Kyoto' }, { city: 'Tokyo' }]);
+  expect(inOrder(await stored('attractions'))).toMatchObject([{ name: 'Tower' }, { name: 'Temple' }]);
+});
+
+test('a stop is chosen from the bundled cities', async () => {
+  const japan = trip();
+  const { stored } = await renderApp(`/trips/${japan.id}`, { trips: [japan] });
+  await press('Add stop');
+  fireEvent.changeText(screen.getByLabelText('City or place'), 'hiroshima');
+  fireEvent.press((await screen.findAllByRole('option'))[0]);
+  await press('Save stop');
+  expect(await stored('stops')).toMatchObject([{ city: 'Hiroshima', country: 'Japan', arrive: '2026-11-09' }]);
+});
