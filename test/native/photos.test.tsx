@@ -3,7 +3,7 @@ import {
   requestCameraPermissionsAsync,
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -18,6 +18,9 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
 }));
+
+// Offline, as most of these tests are, the app draws its own map even with a key.
+jest.mock('@/device/google-maps', () => ({ ...jest.requireActual('@/device/google-maps'), hasGoogleMaps: () => true }));
 
 const japan = trip();
 
@@ -89,4 +92,14 @@ test('a pin on the map opens the viewer, where a swipe turns the photo unless it
   await perform('stage-pinch', 'scale', 1, 1, 2, 2);
   await perform('stage-pan', 'translationX', 0, 0, -120, -120);
   expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+});
+
+test('on Google’s map a photo is a marker at its place, which opens the viewer', async () => {
+  const stillAnswering = () => new Promise(() => {});
+  await renderApp('/', { photos: [photo(null, 'Sydney', { caption: 'Harbour' })] }, { answer: stillAnswering });
+  await layOutMaps();
+  const marker = screen.getByTestId('marker');
+  expect(marker.props.coordinate).toEqual({ latitude: CITIES.Sydney.lat, longitude: CITIES.Sydney.lon });
+  fireEvent.press(marker);
+  expect(await screen.findByRole('button', { name: 'Caption: Harbour' })).toBeOnTheScreen();
 });

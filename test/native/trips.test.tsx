@@ -1,6 +1,8 @@
 import { inOrder } from '@godwit/core/records';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { ownerCheck } from '@/device/owner-check';
+
 import { flight } from '../support/flights.ts';
 import { layOutMaps, press, renderApp, settle } from '../support/native/render-app.tsx';
 import { attraction, stop, trip } from '../support/trips.ts';
@@ -46,4 +48,23 @@ test('a stop is chosen from the bundled cities', async () => {
   fireEvent.press((await screen.findAllByRole('option'))[0]);
   await press('Save stop');
   expect(await stored('stops')).toMatchObject([{ city: 'Hiroshima', country: 'Japan', arrive: '2026-11-09' }]);
+});
+
+test('deleting a trip is no way round the document lock', async () => {
+  jest.spyOn(ownerCheck, 'isAvailable').mockResolvedValue(true);
+  jest.spyOn(ownerCheck, 'verify').mockResolvedValueOnce(false).mockResolvedValueOnce(true);
+  const japan = trip();
+  const documents = [{ tripId: japan.id, type: 'visa', title: 'Visa' }];
+  const { stored } = await renderApp(`/trips/${japan.id}/documents`, {
+    users: [{ docLock: true }],
+    trips: [japan],
+    documents,
+  });
+  for (const left of [1, 0]) {
+    await press('Trip actions');
+    await press(/Delete trip/);
+    await press(/Keep documents/, 'switch');
+    await press('Delete trip');
+    expect([(await stored('trips')).length, (await stored('documents')).length]).toEqual([left, left]);
+  }
 });

@@ -2,6 +2,7 @@ import { filterLog, type Log } from '@godwit/core/flights';
 import { formatCount, formatNumber } from '@godwit/core/format';
 import { focusOf, isLit, mapOf, type Selection } from '@godwit/core/map';
 import { applyFilter, type FlightFilter, isFiltering } from '@godwit/core/timeline';
+import { mapOfItinerary } from '@godwit/core/trips';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -19,6 +20,8 @@ import { PhotoGroupPanel } from '@/photos/photo-group-panel';
 import { togglePhotoPins, useMapPhotos } from '@/photos/use-map-photos';
 import { useIsAtLeast, useIsWideBrowser } from '@/theme/layout';
 import { themedStyles } from '@/theme/theme';
+import { openTrip } from '@/trips/actions';
+import { useItinerary } from '@/trips/itinerary/use-itinerary';
 
 import { findAirport } from './airport-finder';
 import { FilterPills, Pill } from './filter-pills';
@@ -53,7 +56,9 @@ export function MapScreen(): ReactNode {
 
   const filter = { search, year, airline, cabin, trip };
   const shown = applyFilter(log, filter);
-  const model = mapOf(shown);
+  const itinerary = useItinerary(trip ?? '');
+  // A trip with no flights shows its stops.
+  const model = shown.legs.length > 0 ? mapOf(shown) : mapOfItinerary(itinerary);
   const replay = useReplay(shown.flown);
   const photos = useMapPhotos(filter);
   const hasPhotos = useRecords('photos').length > 0;
@@ -79,6 +84,7 @@ export function MapScreen(): ReactNode {
     photos.closeGroup();
     const { legs } = chosenFlights(shown, next);
     if (next?.kind === 'route' && legs.length === 1) openFlight(legs[0]);
+    else if (next?.kind === 'marker' && trip) openTrip(trip);
     else setPicked(next);
   }
 

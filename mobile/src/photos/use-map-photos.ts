@@ -2,6 +2,7 @@ import type { Focus } from '@godwit/core/map';
 import { filterPhotos, inTakenOrder, shareOneSpot } from '@godwit/core/photos';
 import type { Photo } from '@godwit/core/records';
 import type { FlightFilter } from '@godwit/core/timeline';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import type { MapViewProps } from '@/components/map/map-view.types';
@@ -31,7 +32,11 @@ export type MapPhotos = {
 };
 
 export function useMapPhotos(filter: FlightFilter): MapPhotos {
-  const matching = filterPhotos(useRecords('photos'), useRecords('trips'), filter);
+  // Every upload changes a record. Out of sight, the map doesn't gather its pins again for each.
+  const latest = useRecords('photos');
+  const [all, setAll] = useState(latest);
+  if (useIsFocused() && all !== latest) setAll(latest);
+  const matching = filterPhotos(all, useRecords('trips'), filter);
   const shown = usePinsShown().shown ? matching : NONE;
   const [openIds, setOpenIds] = useState<ReadonlySet<string>>();
   const [turn, setTurn] = useState(0);

@@ -32,7 +32,7 @@ type Props = {
 };
 
 function PinPicker({ start, places = [], onDrop }: Props): ReactNode {
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const cities = useCities();
   const map = useRef<MapHandle>(null);
   const [typed, setTyped] = useState('');
@@ -68,7 +68,7 @@ function PinPicker({ start, places = [], onDrop }: Props): ReactNode {
           label="Map. Move it until the pin is in the right place"
           model={EMPTY_MAP}
           focus={{ points: point ? [point] : [], spanKm: SPAN_KM }}
-          focusKey={String(jumps)}
+          focusKey={[jumps, width, height].join()}
           onMoved={setPoint}
         />
         <CentrePin size={40} />

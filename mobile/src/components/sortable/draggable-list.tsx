@@ -1,4 +1,4 @@
-import { type KeyboardEvent, type ReactNode, use, useLayoutEffect } from 'react';
+import { type KeyboardEvent, type ReactNode, use, useImperativeHandle } from 'react';
 import { Platform, type ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -59,10 +59,8 @@ export function DraggableList<T extends { id: string }>({
 }: SortableListProps<T>): ReactNode {
   const scroller = use(ScrollerContext);
   const scrollable = useAnimatedRef<ScrollView>();
-  // Before the grid's own effects, which start watching the scroll position.
-  useLayoutEffect(() => {
-    if (scroller) scrollable(scroller);
-  }, [scroller, scrollable]);
+  // Set before the grid's own effects run, since they start watching the scroll position.
+  useImperativeHandle<ScrollView | null, ScrollView | null>(scrollable, () => scroller, [scroller]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

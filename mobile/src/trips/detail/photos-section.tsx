@@ -22,6 +22,8 @@ import { askToLink } from '../link-sheet';
 import { useTrip } from './trip-context';
 
 const TILE_MARGIN = 2;
+/** Kept short, since each tile that is drawn fetches its thumbnail. */
+const DRAWN_AHEAD = 60;
 
 export function PhotosSection(): ReactNode {
   const trip = useTrip();
@@ -73,6 +75,7 @@ export function PhotosSection(): ReactNode {
       <FlashList
         testID="photo-grid"
         data={photos}
+        drawDistance={DRAWN_AHEAD}
         numColumns={desktop ? 7 : tablet ? 5 : 3}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <PhotoTile photo={item} among={photos} style={styles.tile} />}
