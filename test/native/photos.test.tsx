@@ -1,3 +1,4 @@
+import { clamp } from '@godwit/core/map';
 import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -74,6 +75,8 @@ test('a pin on the map opens the viewer, where a swipe turns the photo unless it
   const photos = ['Gates', 'Grove', 'Pagoda'].map((caption, n) =>
     photo(japan, 'Kyoto', { caption, takenAt: `2026-11-1${n}T09:00:00` }),
   );
+  // Reanimated's own double leaves this empty.
+  jest.spyOn(jest.requireMock('react-native-reanimated'), 'clamp').mockImplementation(clamp);
   await renderApp('/', { trips: [japan], photos });
   await layOutMaps();
   await press('3 photos here');

@@ -33,6 +33,7 @@ export function PlaceSearch(props: Props): ReactNode {
   return (
     <TypeAhead
       {...props}
+      hint={props.value && !cities ? 'The list of places hasn’t loaded yet.' : props.hint}
       autoCapitalize="words"
       options={cities ? searchPlaces(cities, props.value ?? '') : []}
       renderOption={(place) => <PlaceOption place={place} />}
