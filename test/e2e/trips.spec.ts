@@ -1,6 +1,8 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
 import { button, expect, field, keptOffline, openTab, shown, signInAs, test } from '../support/browser.ts';
 import { flight } from '../support/flights.ts';
-import { choosePhotos, jpeg } from '../support/jpegs.ts';
+import { jpeg, takePhoto } from '../support/jpegs.ts';
 import { attraction, CITIES, photo, stop, trip } from '../support/trips.ts';
 
 const tripIds = async (traveller) =>
@@ -123,6 +125,34 @@ test('a journey in the log becomes a trip in one tap, or is dismissed for good',
   await expect(shown(page, 'From your log')).toBeHidden();
 });
 
+test('the keyboard gets from a trip to a photo’s pin, past nothing that axe finds serious', async ({
+  page,
+  start,
+  traveller,
+}) => {
+  const [japan] = await traveller.save('trips', trip());
+  const [kyoto] = await traveller.save('stops', stop(japan, 'Kyoto'), stop(japan, 'Tokyo'));
+  await traveller.save('attractions', attraction(kyoto, 'Shrine'));
+  await traveller.save('photos', photo(japan, 'Kyoto'));
+  await start(`/trips/${japan.id}`);
+  await button(page, 'Reorder Kyoto').waitFor();
+
+  const map = page.getByRole('img', { name: /^Map\. Move it/ });
+  for (const next of [
+    page.getByRole('tab', { name: 'Photos' }),
+    button(page, /^Photo: /),
+    button(page, /^A pin at/),
+    map,
+  ]) {
+    await next.hover({ trial: true });
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+    while (!(await next.evaluate((element) => element === document.activeElement))) await page.keyboard.press('Tab');
+    await page.keyboard.press(next === map ? 'ArrowUp' : 'Enter');
+  }
+  await expect(shown(page, /^35\.1\d+° N, 135\.7538° E$/)).toBeVisible();
+});
+
 test.describe('with the app installed', () => {
   test.use({ serviceWorkers: 'allow' });
 
@@ -149,12 +179,13 @@ test.describe('with the app installed', () => {
     await button(page, 'Save attraction').click();
     await openTab(page, 'Photos');
     await button(page, 'Add photos').click();
-    await choosePhotos(page, jpeg({ at: CITIES.Kyoto }));
+    await takePhoto(page, jpeg({ at: CITIES.Kyoto }));
     await button(page, 'Add a caption to photo 1').click();
     await field(page, 'Caption').fill('Gates');
     await button(page, 'Save caption').click();
     await button(page, 'Save 1 photo').click();
     await expect(shown(page, '1 upload waiting for a connection')).toBeVisible();
+    await page.waitForURL(/\/photos$/);
     await page.reload();
     await expect(button(page, 'Photo: Gates, waiting to upload')).toBeVisible();
 

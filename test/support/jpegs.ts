@@ -21,9 +21,14 @@ export async function jpeg({ at, taken, width = 400, height = 300, orientation =
   return { name: 'IMG_0001.jpg', mimeType: 'image/jpeg', buffer };
 }
 
-/** On the Add photos screen. */
-export async function choosePhotos(page, ...files) {
-  const choosing = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose photos' }).click();
-  await (await choosing).setFiles(await Promise.all(files));
-}
+const givingFilesTo =
+  (name) =>
+  async (page, ...files) => {
+    const choosing = page.waitForEvent('filechooser');
+    await page.getByRole('button', { name }).click();
+    await (await choosing).setFiles(await Promise.all(files));
+  };
+
+// Both are for the Add photos screen.
+export const choosePhotos = givingFilesTo('Choose photos');
+export const takePhoto = givingFilesTo('Take one');
