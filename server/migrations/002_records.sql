@@ -149,6 +149,7 @@ create table documents (
   notes text,
   file_id uuid,
   file_name text,
+  file_version integer,
   file_path text,
   file_mime text,
   primary key (user_id, id),

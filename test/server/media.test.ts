@@ -227,6 +227,21 @@ describe('a stored file', () => {
     expect(adasFiles()).toHaveLength(1);
   });
 
+  test.each(['before', 'after'])(
+    'survives a later edit from a device that hadn’t heard of it, arriving %s it',
+    async (when) => {
+      const bare = await saveDocument(ada, { fileId: null });
+      const attached = { ...bare, fileId: randomUUID(), fileName: 'Visa.pdf', fileVersion: 1, updatedAt: later() };
+      const rename = () => ada.save('documents', { ...bare, title: 'Renamed', updatedAt: '2999-01-01T00:00:00Z' });
+      if (when === 'before') await rename();
+      await ada.save('documents', attached);
+      const filePath = await uploadFile(ada, 'documents', attached, pdfBytes());
+      if (when === 'after') await rename();
+      expect(await ada.list('documents')).toMatchObject([{ title: 'Renamed', fileName: 'Visa.pdf', filePath }]);
+      expect(adasFiles()).toHaveLength(1);
+    },
+  );
+
   test('goes with its trip only if it was given up', async () => {
     const [{ id: tripId }] = await ada.save('trips', { name: 'Kenya', startDate: '2027-02-06', endDate: '2027-02-17' });
     const givenUp = await saveDocumentWithFile(ada, pdfBytes(), { tripId });

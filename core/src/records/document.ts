@@ -18,6 +18,8 @@ export const documentSchema = z
     /** Made on the device, so that a repeated upload replaces the first. */
     fileId: optional(id),
     fileName: optional(text()),
+    /** Goes up by one whenever a file is attached, replaced or removed. */
+    fileVersion: z.int32().min(0).default(0),
   })
   .check(datesInOrder('validFrom', 'validTo', 'It can’t end before it starts.'));
 

@@ -28,11 +28,18 @@ function titleOf({ entity, record }: Queued): string {
 }
 
 /** Where a refused record can be put right. */
-function editorOf({ entity, record: { id, deletedAt } }: Queued): Href | undefined {
+function editorOf({ entity, record: { id, deletedAt, tripId, checklistId } }: Queued): Href | undefined {
   if (deletedAt) return undefined;
   const editors: Partial<Record<typeof entity, Href>> = {
     flights: { pathname: '/flights/edit', params: { id } },
     documents: { pathname: '/documents/edit', params: { id } },
+    trips: { pathname: '/trips/edit', params: { id } },
+    stops: `/trips/${String(tripId)}`,
+    photos: `/photos/${id}`,
+    templates: `/templates/${id}`,
+    checklists: `/checklists/${id}`,
+    items: `/checklists/${String(checklistId)}`,
+    users: '/account',
   };
   return editors[entity];
 }

@@ -25,6 +25,8 @@ const LEFT_OUT = [
   'syncedAt',
   'deletedAt',
   'alsoDelete',
+  'fileId',
+  'fileVersion',
   'filePath',
   'storagePath',
   'thumbPath',

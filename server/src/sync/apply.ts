@@ -14,6 +14,7 @@ import {
 
 import { notFound } from '../http/errors.ts';
 import { blanked, cascade, orphaned } from './cascade.ts';
+import { settleConflict } from './conflicts.ts';
 import { countGroups } from './tables.ts';
 import type { Writer } from './writer.ts';
 
@@ -66,12 +67,6 @@ function check(userId: string, unchecked: Unchecked): Change {
   return { entity, record };
 }
 
-function wins({ entity, record }: Change, stored: AnyRecord | undefined): boolean {
-  if (!stored) return true;
-  if (RULES[entity].deleteIsFinal && (stored.deletedAt || record.deletedAt)) return !stored.deletedAt;
-  return record.updatedAt > stored.updatedAt;
-}
-
 function rowAfter({ entity, record }: Change, stored: AnyRecord | undefined, parents: Table): AnyRecord {
   const { deleteIsFinal, serverFields, parent: link } = RULES[entity];
   if (record.deletedAt && deleteIsFinal) return blanked(entity, record);
@@ -120,8 +115,9 @@ async function applyRun(writer: Writer, entity: Entity, changes: Change[], serve
   const refusals = changes.map((change) =>
     orRefusal(() => {
       const stored = rows.get(change.record.id);
-      if (!wins(change, stored)) return undefined;
-      const row = { ...rowAfter(change, stored, parents), ...serverFields };
+      const record = settleConflict(change, stored);
+      if (!record) return undefined;
+      const row = { ...rowAfter({ entity, record }, stored, parents), ...serverFields };
       countAgainstLimit(entity, tallies, stored, row);
       rows.set(row.id, row);
       changed.set(row.id, row);

@@ -10,6 +10,18 @@ jest.mock('react-native-maps', () => jest.requireActual('./maps.tsx'));
 jest.mock('react-native-sortables', () => jest.requireActual('./sortables.tsx'));
 jest.mock('expo-crypto', () => jest.requireActual('./crypto.ts'));
 jest.mock('expo-file-system', () => jest.requireActual('./file-system.ts'));
+jest.mock('react-native-pdf-renderer', () => jest.requireActual('react-native').View);
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  getEnrolledLevelAsync: jest.fn(async () => 1),
+  authenticateAsync: jest.fn(async () => ({ success: true })),
+}));
+jest.mock('expo-screen-capture', () => ({
+  preventScreenCaptureAsync: jest.fn(),
+  allowScreenCaptureAsync: jest.fn(),
+  enableAppSwitcherProtectionAsync: jest.fn(),
+  disableAppSwitcherProtectionAsync: jest.fn(),
+}));
 
 jest.mock('expo-sqlite/kv-store', () => {
   const items = new Map();

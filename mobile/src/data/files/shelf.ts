@@ -1,4 +1,5 @@
 import type { Bytes, FileRef } from '@godwit/core/files';
+import { RefusedError } from '@godwit/core/records';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { DeviceKey } from '@/device/device-key.types';
@@ -16,6 +17,8 @@ export type Shelf = Pick<FileStore, 'uriOf' | 'turnsAt' | 'close' | 'wipe'> & {
   read: (file: FileRef) => Promise<Bytes>;
   drop: (name: string) => Promise<void>;
 };
+
+const UNREADABLE = new RefusedError({ code: 'unreadable', message: 'This device can’t read its copy. Add it again.' });
 
 const isSealed = (name: string): boolean => name.startsWith('documents');
 
@@ -49,7 +52,11 @@ export async function openShelf(userId: string, key: DeviceKey): Promise<Shelf> 
       await store.write(name, stored).catch(() => Promise.reject(DISK_FAILED));
       note(name, true);
     },
-    read: async ({ name }) => (isSealed(name) ? key.unseal(name, await store.read(name)) : store.read(name)),
+    read: ({ name }) =>
+      store
+        .read(name)
+        .then((stored) => (isSealed(name) ? key.unseal(name, stored) : stored))
+        .catch(() => Promise.reject(UNREADABLE)),
     wipe() {
       plainCopies.clear();
       share.clearCopies();

@@ -10,13 +10,12 @@ import { goBack } from '@/components/header';
 import { MissingScreen } from '@/components/missing-screen';
 import { showToast } from '@/components/toast';
 import { useData } from '@/data/context';
-import { newId } from '@/device/ids';
 
 import { deleteDocument } from '../actions';
 import { LockGate } from '../lock/lock-gate';
 import { AttachmentField } from './attachment-field';
 import { DocumentFields } from './document-fields';
-import { type CheckedDraft, draftOf, draftSchema } from './draft';
+import { type CheckedDraft, draftOf, draftSchema, saveDraft } from './draft';
 
 /** `id` edits a document. `tripId` and `type` start a new one in a trip, or of a type. */
 type Params = { id?: string; tripId?: string; type?: string };
@@ -34,12 +33,8 @@ export function DocumentFormScreen(): ReactNode {
   const form = useForm({ defaultValues: draftOf(edited ?? { tripId, type }), resolver: zodResolver(draftSchema) });
   const attachmentField = useField(form.control, 'attachment');
 
-  async function save({ attachment, fileId, fileName, ...fields }: CheckedDraft): Promise<void> {
-    const record = { ...fields, id: edited?.id ?? newId() };
-    if (attachment?.read)
-      await data.files.save('documents', { ...record, fileName: attachment.name }, { file: attachment.read() });
-    else if (edited?.fileId && !attachment) await data.save('documents', { ...record, fileId: null, fileName: null });
-    else await data.save('documents', record);
+  async function save(draft: CheckedDraft): Promise<void> {
+    await saveDraft(data, draft, edited);
     showToast('Document saved');
     goBack('/documents');
   }

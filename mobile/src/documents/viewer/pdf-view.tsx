@@ -2,11 +2,12 @@ import { isEncryptedPdf } from '@godwit/core/documents';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { MOST_ZOOM } from '@/components/stage/stage.types';
 import { NativePdf } from '@/device/pdf-renderer';
 import { useColours } from '@/theme/theme';
 
 import { PageCount } from './page-count';
-import { MOST_ZOOM, type ViewerProps } from './viewer.types';
+import type { ViewerProps } from './viewer.types';
 
 export function PdfView({ file: { bytes, uri }, preview, onTrouble }: ViewerProps): ReactNode {
   const colours = useColours();

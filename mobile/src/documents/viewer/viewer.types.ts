@@ -1,7 +1,5 @@
 import type { OpenedFile } from './use-opened-file';
 
-export const MOST_ZOOM = 6;
-
 export type Trouble = 'password' | 'protected' | 'damaged';
 
 export type ViewerProps = {

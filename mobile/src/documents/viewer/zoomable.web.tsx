@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/stack';
-
-import { MOST_ZOOM } from './viewer.types';
+import { MOST_ZOOM } from '@/components/stage/stage.types';
 
 const STEP = 1.5;
 const READING_WIDTH = 860;
