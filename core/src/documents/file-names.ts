@@ -2,7 +2,7 @@ import { FILE_TYPES, type FileMime } from '../files/index.ts';
 import type { TravelDocument } from '../records/index.ts';
 
 // Few enough to fit a file system's 255 bytes in any script.
-const MOST_CHARACTERS = 56;
+const MOST_CHARACTERS = 48;
 const UNSAFE = /[\0-\x1f\x7f\\/:*?"<>|\u202a-\u202e\u2066-\u2069]+/g;
 const KNOWN_ENDING = /\.(pdf|jpe?g|png|webp|hei[cf]|avif)$/i;
 

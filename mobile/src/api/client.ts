@@ -1,12 +1,15 @@
 import { SESSION_HEADER } from '@godwit/core/records';
 import { type AxiosInstance, create } from 'axios';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { tokenVault } from '@/device/token-vault';
 
 import { notOurServer } from './errors';
 
 const TIMEOUT_MS = 30_000;
+
+// The page's content security policy forbids the code that zod would otherwise generate to check replies.
+z.config({ jitless: true });
 
 /** A client with no token. It names no content type, since one set here would turn uploads into JSON. */
 export function openClient(serverUrl: string): AxiosInstance {

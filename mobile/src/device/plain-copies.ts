@@ -15,14 +15,20 @@ export function temporaryFile(name: string): File {
   return file;
 }
 
+function discard(uri: string): void {
+  // Anything outside the cache is the person's own file, and not a copy.
+  if (uri.startsWith(Paths.cache.uri) && new File(uri).exists) new File(uri).delete();
+}
+
 export const plainCopies: PlainCopies = {
+  discard,
   make(bytes, mime) {
     const file = temporaryFile(`${newId()}.${FILE_TYPES[mime].extension}`);
     file.write(bytes);
     return {
       uri: file.uri,
       formPart: { uri: file.uri, name: file.name, type: mime } as unknown as Blob,
-      discard: () => void (file.exists && file.delete()),
+      discard: () => discard(file.uri),
     };
   },
   clear() {

@@ -10,6 +10,8 @@ export type PlainCopy = {
 /** Unsealed copies of files, for viewers and uploads that can't take bytes. */
 export type PlainCopies = {
   make: (bytes: Bytes, mime: FileMime) => PlainCopy;
+  /** Removes the copy that a picker made. */
+  discard: (uri: string) => void;
   /** Removes whatever an earlier launch left behind. */
   clear: () => void;
 };

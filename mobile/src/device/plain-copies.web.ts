@@ -6,6 +6,7 @@ export const plainCopies: PlainCopies = {
     const uri = URL.createObjectURL(blob);
     return { uri, formPart: blob, discard: () => URL.revokeObjectURL(uri) };
   },
+  discard: (uri) => URL.revokeObjectURL(uri),
   // They go when the page does.
   clear() {},
 };

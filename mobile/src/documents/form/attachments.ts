@@ -6,6 +6,7 @@ import type { IconName } from '@/components/icon';
 import { pickFile } from '@/device/file-picker';
 import { pictures } from '@/device/pictures';
 import type { Picked } from '@/device/pictures.types';
+import { plainCopies } from '@/device/plain-copies';
 
 // An A4 page at 300 dots an inch, so that small print and barcodes survive.
 const LONGEST_SIDE = 3508;
@@ -22,6 +23,7 @@ export type Choose = () => Promise<Attachment | undefined>;
 
 async function asJpeg(uri: string, name = 'Photo'): Promise<Attachment> {
   const { bytes } = await pictures.toJpeg(uri, LONGEST_SIDE, QUALITY);
+  plainCopies.discard(uri);
   checkFileSize(bytes.length);
   return { name: fileNameFor(name, 'image/jpeg'), read: () => bytes };
 }
@@ -32,6 +34,7 @@ const fromFiles: Choose = async () => {
   checkFileSize(file.size);
   if (HEIC_NAME.test(file.name)) return asJpeg(file.uri, file.name);
   const bytes = await file.read();
+  plainCopies.discard(file.uri);
   return { name: fileNameFor(file.name, checkFileType(mimeOf(bytes), file.name)), read: () => bytes };
 };
 
