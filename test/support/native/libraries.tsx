@@ -10,6 +10,12 @@ jest.mock('react-native-maps', () => jest.requireActual('./maps.tsx'));
 jest.mock('react-native-sortables', () => jest.requireActual('./sortables.tsx'));
 jest.mock('expo-crypto', () => jest.requireActual('./crypto.ts'));
 jest.mock('expo-file-system', () => jest.requireActual('./file-system.ts'));
+// On Android it looks for its native side as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.requireActual('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('react-native-pdf-renderer', () => jest.requireActual('react-native').View);
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },
