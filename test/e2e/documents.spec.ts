@@ -1,4 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { readFileSync, rmSync } from 'node:fs';
 
 import { addDays, localDate } from '@godwit/core/calendar';
 import { LIMITS } from '@godwit/core/records';
@@ -18,6 +19,7 @@ import {
   visaPdf,
 } from '../support/documents.ts';
 import { download, filesIn, pdfBytes, saveDocumentWithFile } from '../support/stored-files.ts';
+import { signIn } from '../support/travellers.ts';
 
 test.use({ timezoneId: Intl.DateTimeFormat().resolvedOptions().timeZone });
 
@@ -247,4 +249,23 @@ test('a browser that has lost its key fetches its documents again', async ({ pag
   await page.goto(`/documents/${document.id}`);
   await expect(shown(page, SECRETS.reference)).toBeVisible();
   await expect(pdfPage(page)).toBeVisible();
+});
+
+test('a file that a restored server lacks comes back from a device that holds it', async ({
+  page,
+  start,
+  server,
+  traveller,
+}) => {
+  const { path, bytes } = await saveDocumentWithFile(traveller);
+  await saveDocumentWithFile(await signIn(server));
+  await start('/documents');
+  await expect(row(page, 'Ready offline')).toBeVisible();
+  rmSync(`${server.settings.MEDIA_DIR}/${path}`);
+  execFileSync('npm', ['run', 'admin', '--', 'finish-restore'], { env: { ...process.env, ...server.settings } });
+
+  await page.reload();
+  await signInAs(page, server, traveller.email);
+  const again = await signIn(server, traveller.email);
+  await expect.poll(async () => (await serversFile(again)).equals(bytes)).toBe(true);
 });

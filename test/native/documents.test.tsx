@@ -7,6 +7,7 @@ import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'exp
 import { deleteItemAsync } from 'expo-secure-store';
 import { AppState, Linking, Platform } from 'react-native';
 
+import { useSession } from '@/api/session';
 import { openRecordStore } from '@/device/record-store';
 
 import { files } from '../support/native/file-system.ts';
@@ -104,6 +105,7 @@ test('its file goes up after its record, as a part that the phone’s networking
   const sent = [];
   const now = new Date().toISOString();
   function answer({ method, url, data }) {
+    if (url === '/auth/refresh') return { accessToken: 'access', user: useSession.getState().user };
     if (method === 'get') return { changes: [], cursor: now, hasMore: false, serverTime: now, epoch: 'first' };
     if (url === '/sync')
       return { results: JSON.parse(data).changes.map(({ record }) => ({ record: { ...record, syncedAt: now } })) };

@@ -8,6 +8,7 @@ import { WORTH_RETRYING } from './transport';
 
 // On Android a timeout covers the whole call, and would end a slow transfer that is still moving.
 const NO_TIMEOUT = 0;
+const UNWATCHED_TIMEOUT_MS = 120_000;
 
 function throwReason(error: unknown): never {
   const refused = refusalIn(error);
@@ -34,7 +35,7 @@ export async function sendFile(api: AxiosInstance, file: FileRef, bytes: Bytes, 
 export async function fetchFile(api: AxiosInstance, path: string, watch?: Partial<Watch>): Promise<Bytes> {
   const { data } = await api
     .get<ArrayBuffer>(`/media/${path}`, {
-      timeout: NO_TIMEOUT,
+      timeout: watch?.onProgress ? NO_TIMEOUT : UNWATCHED_TIMEOUT_MS,
       signal: watch?.signal,
       responseType: 'arraybuffer',
       transformResponse: (body: ArrayBuffer, headers) =>

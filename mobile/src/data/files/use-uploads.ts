@@ -44,7 +44,7 @@ function statusOf({ named, held, unsent, uploads }: FilesState, id: string): Fil
   return { ...status, state: reason ? 'failed' : 'pending', reason };
 }
 
-export function uploadsOf({ unsent, sentCount, uploads: { moving, failed } }: FilesState): Uploads {
+function uploadsOf({ unsent, sentCount, uploads: { moving, failed } }: FilesState): Uploads {
   const refused = unsent.filter(({ name }) => failed.has(name));
   const underWay = unsent.some(({ name }) => name === moving?.name) ? (moving?.fraction ?? 0) : 0;
   return {
