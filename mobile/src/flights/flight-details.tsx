@@ -24,7 +24,7 @@ import { useIsAtLeast } from '@/theme/layout';
 import { themedStyles } from '@/theme/theme';
 
 import { deleteFlight, editFlight, FOLLOW_UP_ACTIONS, followUp } from './actions';
-import { countFlights } from './route-screen';
+import { countFlights } from './descriptions';
 import { Ticket } from './ticket';
 
 const MAP_HEIGHT = { narrow: 280, wide: 380 };
