@@ -1,4 +1,4 @@
-import { logOf, routeLabel } from '@godwit/core/flights';
+import { legOf, routeLabel } from '@godwit/core/flights';
 import { inOrder } from '@godwit/core/records';
 import { loadCities } from '@godwit/core/reference';
 import {
@@ -19,11 +19,7 @@ import { flight } from '../support/flights.ts';
 import { attraction, CITIES, stop, trip } from '../support/trips.ts';
 
 const japan = trip('Japan', '2026-11-09', '2026-11-23');
-const logWith = (...lines) =>
-  logOf(
-    lines.map((line) => (typeof line === 'string' ? flight(line) : line)),
-    '2027-01-07',
-  );
+const legsOf = (...lines) => lines.map((line) => legOf(flight(line)));
 const names = (rows) => rows.map((row) => row.name ?? row.city);
 
 describe('an itinerary', () => {
@@ -35,11 +31,7 @@ describe('an itinerary', () => {
     attraction(tokyo, 'Tower', { day: '2026-11-12' }),
     attraction(tokyo, 'Market'),
   ];
-  const whole = itineraryOf(
-    [hiroshima, tokyo, kyoto],
-    sights,
-    logWith('2026-11-09 LHR HND', '2026-11-23 HND LHR').legs,
-  );
+  const whole = itineraryOf([hiroshima, tokyo, kyoto], sights, legsOf('2026-11-09 LHR HND', '2026-11-23 HND LHR'));
   const outline = ({ stays, homeward }) => [
     ...stays.flatMap(({ legs, number, city, attractions }) => [
       ...legs.map(routeLabel),
@@ -63,7 +55,7 @@ describe('an itinerary', () => {
   });
 
   test('with no dates, each flight comes before the stop that it flies towards', () => {
-    const { legs } = logWith('2026-11-09 LHR SFO', '2026-11-16 SFO JFK', '2026-11-23 JFK LHR');
+    const legs = legsOf('2026-11-09 LHR SFO', '2026-11-16 SFO JFK', '2026-11-23 JFK LHR');
     const stops = [stop(japan, 'San Francisco'), stop(japan, 'New York')];
     expect(outline(itineraryOf(stops, [], legs))).toEqual([
       'LHR → SFO',
@@ -130,7 +122,7 @@ describe('places', () => {
   });
 
   test('a trip offers each stop once or, with none, where it flies to', () => {
-    const { legs } = logWith('2026-11-09 LHR HND', '2026-11-23 HND LHR');
+    const legs = legsOf('2026-11-09 LHR HND', '2026-11-23 HND LHR');
     expect(
       names(
         placesOf(
