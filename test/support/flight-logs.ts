@@ -40,3 +40,10 @@ export function asMyFlightradar24(flights) {
   ]);
   return ['', logText('myflightradar24.csv').split('\n')[1], ...rows].join('\n');
 }
+
+/** Gives the Import screen a file with this text. */
+export async function chooseLog(page, text) {
+  const choosing = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^Choose (another )?file/ }).click();
+  await (await choosing).setFiles({ name: 'flights.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+}

@@ -7,6 +7,7 @@ import { type FlightFields, flightSchema, measureFlight, type Trip, tripSchema }
 import { airlineById } from '../reference/airlines.ts';
 import { type Airport, airportById } from '../reference/airports.ts';
 import { bareFlightNumber, type Carrier, fullFlightNumber } from './airlines.ts';
+import { splitCodes } from './airports.ts';
 import { type DateReader, type Moment, splitMoment, splitTime } from './dates.ts';
 import { type Doubted, notesWith, readDetails, shortened } from './details.ts';
 import type { Entry } from './entry.ts';
@@ -126,7 +127,7 @@ export function readEntry(entry: Entry, lookups: Lookups): ReadRow | Problem {
   const day = splitMoment(entry.date).day || splitTime(entry.departs).day;
   const ends = [entry.from ?? '', entry.to ?? ''];
   const problem = (message: string, airports?: string[]): Problem => {
-    const route = ends.some(Boolean) && ends.map((end) => shortened(end) || '?').join(' → ');
+    const route = ends.some(Boolean) && ends.map((end) => splitCodes(end)?.iata || shortened(end) || '?').join(' → ');
     return { line: entry.line, message, row: joinDetails(day, route), ...(airports && { airports }) };
   };
   if (entry.leftOut) return problem(entry.leftOut);

@@ -37,7 +37,7 @@ function spanOf(flights: Flights): string {
     flights.reduce((a, b) => (b.date < a.date ? b : a)),
     flights.reduce((a, b) => (b.date > a.date ? b : a)),
   ];
-  return [...new Set(ends.map(({ date, datePrecision }) => formatDate(date, datePrecision)))].join(' – ');
+  return [...new Set(ends.map(({ date, datePrecision }) => formatDate(date, datePrecision)))].join(' to ');
 }
 
 export function ImportSummary({
