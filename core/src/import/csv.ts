@@ -39,7 +39,7 @@ export function* rowsOf(whole: string, delimiter: string): Generator<CsvRow> {
   let [at, line, broken] = [0, 1, 0];
   while (at < whole.length) {
     // Files that were joined have a byte-order mark at each join, which papaparse would skip without counting.
-    while (whole[at] === '\ufeff') at += 1;
+    for (; whole[at] === '\ufeff' || whole[at] === '\n'; at += 1) if (whole[at] === '\n') line += 1;
     const rows = soundRows(whole.slice(at, endOfLine(whole, at + STRETCH)), delimiter);
     if (rows.length === 0) {
       if ((broken += 1) > MOST_BROKEN_ROWS)

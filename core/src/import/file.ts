@@ -1,22 +1,13 @@
-import { formatNumber } from '../format/index.ts';
 import { type Answers, type Source, unreadable } from './entry.ts';
 import { readAirTrail } from './formats/airtrail.ts';
 import { readAppInTheAir } from './formats/app-in-the-air.ts';
 import { readTripIt } from './formats/tripit.ts';
+import { refuseIfTooLarge } from './limits.ts';
 import { readTable } from './table.ts';
 
-export const IMPORT_LIMITS = { bytes: 20 * 1024 * 1024, rows: 50_000 } as const;
-
-const TOO_LARGE = 'Godwit imports files of up to 20 MB. Split this one and import each part.';
-export const TOO_LONG = `Godwit imports up to ${formatNumber(IMPORT_LIMITS.rows)} rows from a file. This one has more.`;
 export const NO_FLIGHTS = 'There are no flights in this file.';
 const NOT_UTF8 =
   'This file isn’t UTF-8 text. In Excel, choose Save As, then “CSV UTF-8”. In Numbers or Google Sheets, export it as CSV.';
-
-/** For a caller that knows a file's size before it has the bytes. */
-export function refuseIfTooLarge(size: number): void {
-  if (size > IMPORT_LIMITS.bytes) throw unreadable(TOO_LARGE);
-}
 
 function textOf(bytes: Uint8Array): string {
   try {

@@ -13,8 +13,9 @@ import { airportNamed } from './airports.ts';
 import { COLUMN_LABELS, type ColumnField } from './columns.ts';
 import { type DateQuestion, dateReaderFor, splitMoment } from './dates.ts';
 import { type Answers, type Entry, type Source, unreadable } from './entry.ts';
-import { IMPORT_LIMITS, NO_FLIGHTS, openFile, TOO_LONG } from './file.ts';
+import { NO_FLIGHTS, openFile } from './file.ts';
 import { type ImportedFlight, isOurs, type Lookups, type Problem, readEntry, type ReadRow } from './flight.ts';
+import { refuseIfTooLong } from './limits.ts';
 
 const LONGEST_STRETCH_MS = 40;
 const NOTHING = /^(-+|[–—?]|#?n\/a|nan|none|null|unknown|\(\/?\))$/i;
@@ -53,12 +54,16 @@ function tidy(entry: Entry): Entry {
 
 function lookupsFor(days: ReadonlySet<string>, { airports = {}, dateOrder }: Answers): Lookups {
   const picked = new Map(Object.entries(airports));
+  const unknown = new Set<string>();
   const carriers = new Map<string, Carrier>();
   return {
     dates: dateReaderFor(days, localDate(), dateOrder),
     airport(written, date) {
       const id = picked.get(written);
-      return id ? airportById(id) : airportNamed(written, date);
+      if (id) return airportById(id);
+      const airport = unknown.has(written) ? undefined : airportNamed(written, date);
+      if (!airport) unknown.add(written);
+      return airport;
     },
     carrier(written, flightNumber, date) {
       if (written.length > LIMITS.name) return { name: written };
@@ -97,7 +102,7 @@ export async function readFlightLog(bytes: Uint8Array, options: ReadOptions = {}
   const entries: Entry[] = [];
   const days = new Set<string>();
   await inStretches(unread, (entry) => {
-    if (entries.push(tidy(entry)) > IMPORT_LIMITS.rows) throw unreadable(TOO_LONG);
+    refuseIfTooLong(entries.push(tidy(entry)));
     for (const cell of [entry.date, entry.departs, entry.arrives, entry.tripStart, entry.tripEnd])
       if (cell) days.add(splitMoment(cell).day);
   });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { DATE_PRECISIONS, writeRoughDate } from '../../calendar/index.ts';
 import { aircraftByCode } from '../../reference/aircraft.ts';
 import { type Entry, NOT_YOURS, type Source, timesFrom, unreadable } from '../entry.ts';
+import { refuseIfTooLong } from '../limits.ts';
 
 // The layout has changed between versions, so a value of an unexpected kind counts as missing.
 const text = z.string().catch('');
@@ -10,11 +11,11 @@ const listOf = <T extends z.ZodType>(item: T): z.ZodCatch<z.ZodArray<T>> => z.ar
 const coded = z.object({ name: text, iata: text, icao: text, code: text });
 const named = coded.transform(({ name, iata, icao, code }) => `${name} (${iata}/${icao || code})`).or(text);
 const seats = listOf(z.object({ userId: text, seat: text, seatNumber: text, seatClass: text, flightReason: text }));
-const peopleSchema = z.object({ passengers: seats, seats });
+const listedSchema = z.looseObject({ passengers: seats, seats }).catch({ passengers: [], seats: [] });
 
 const fileSchema = z.object({
   users: listOf(z.object({ id: text, displayName: text, username: text })),
-  flights: z.array(peopleSchema.loose().catch({ passengers: [], seats: [] })),
+  flights: z.custom<unknown[]>(Array.isArray),
 });
 
 const flightSchema = z.object({
@@ -35,7 +36,7 @@ const flightSchema = z.object({
   note: text,
 });
 
-type Listed = z.output<typeof fileSchema>['flights'][number];
+type Listed = z.output<typeof listedSchema>;
 
 const peopleOn = (flight: Listed): z.output<typeof seats> => [...flight.passengers, ...flight.seats];
 
@@ -72,8 +73,9 @@ function parse(json: string): unknown {
 export function readAirTrail(json: string, chosen: string | undefined): Source {
   const file = fileSchema.safeParse(parse(json)).data;
   if (!file) throw unreadable('Godwit reads JSON only from AirTrail. From any other app, export your flights as CSV.');
-  const { flights, users } = file;
-  const names = new Map(users.map(({ id, displayName, username }) => [id, displayName || username]));
+  refuseIfTooLong(file.flights.length);
+  const flights = file.flights.map((flight) => listedSchema.parse(flight));
+  const names = new Map(file.users.map(({ id, displayName, username }) => [id, displayName || username]));
   const ids = [...new Set(flights.flatMap((flight) => peopleOn(flight).map(({ userId }) => userId)))].filter(Boolean);
   const travellers = ids.length > 1 ? ids.map((id) => ({ id, name: names.get(id) || id })) : undefined;
 
