@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PageHeader } from '@/components/header';
@@ -18,10 +18,20 @@ import { CARD_GAP } from './stat-card';
 import { TotalsCard } from './totals-card';
 import { YearChips } from './year-chips';
 
+const LOWER_RANKINGS = ['airport', 'country', 'airline', 'aircraft'] as const;
+const SPLITS = [
+  { facet: 'cabin', title: 'Class' },
+  { facet: 'seat', title: 'Seat' },
+  { facet: 'reach', title: 'Domestic and international' },
+  { facet: 'reason', title: 'Work and leisure' },
+] as const;
+
 export function StatsScreen(): ReactNode {
   const scope = useScope();
   const refresh = usePullToRefresh();
   const wide = useIsAtLeast('tablet');
+  // What is on a phone's first screen is drawn at once, and the cards below it a moment later.
+  const whole = useDeferredValue(true, wide);
   if (scope.flown.length === 0) return <NoStats header={<PageHeader title="Stats" />} />;
 
   const header = (
@@ -39,16 +49,10 @@ export function StatsScreen(): ReactNode {
       <Row wrap gap={CARD_GAP} align="stretch">
         <RankingCard facet="route" scope={scope} />
         <RecordCards legs={scope.legs} />
-        <RankingCard facet="airport" scope={scope} />
-        <RankingCard facet="country" scope={scope} />
-        <RankingCard facet="airline" scope={scope} />
-        <RankingCard facet="aircraft" scope={scope} />
+        {whole && LOWER_RANKINGS.map((facet) => <RankingCard key={facet} facet={facet} scope={scope} />)}
       </Row>
       <Row wrap gap={CARD_GAP} align="stretch">
-        <SplitCard facet="cabin" title="Class" scope={scope} />
-        <SplitCard facet="seat" title="Seat" scope={scope} />
-        <SplitCard facet="reach" title="Domestic and international" scope={scope} />
-        <SplitCard facet="reason" title="Work and leisure" scope={scope} />
+        {whole && SPLITS.map((split) => <SplitCard key={split.facet} {...split} scope={scope} />)}
       </Row>
     </Screen>
   );
