@@ -25,11 +25,13 @@ describe('the text', () => {
     expect(flightsText(log, '2025', 'km').split('\n')).toEqual([
       'My flights · 2025',
       '',
-      '12 Oct 2025 · LHR → JFK · London to New York',
-      'British Airways BA117 · 5,540 km',
+      '12 Oct 2025 · LHR → JFK',
+      'London to New York · 5,540 km',
+      'British Airways BA117',
       '',
-      '18 Oct 2025 · JFK → LHR · New York to London',
-      'British Airways BA178 · 5,540 km',
+      '18 Oct 2025 · JFK → LHR',
+      'New York to London · 5,540 km',
+      'British Airways BA178',
       '',
       'TOTALS',
       '2 flights · 11,079 km · 15 hours in the air',
@@ -39,7 +41,7 @@ describe('the text', () => {
 
   test('a preview has fewer flights and the same totals, in the person’s units', () => {
     expect(flightsText(log, '2025', 'mi', 1)).toContain(
-      '3,442 mi\n\n… and 1 more flight\n\nTOTALS\n2 flights · 6,884 mi',
+      '3,442 mi\nBritish Airways BA117\n\n… and 1 more flight\n\nTOTALS\n2 flights · 6,884 mi',
     );
   });
 

@@ -36,7 +36,7 @@ test('acceptance 11: a range with two flights reaches the share sheet with both 
   await button(page, 'Share 2 flights as text').click();
 
   const text = await (await page.waitForFunction(() => window.sharedText)).jsonValue();
-  expect(text).toContain('12 Oct 2025 · LHR → JFK · London to New York\nBritish Airways BA117 · 5,540 km');
+  expect(text).toContain('12 Oct 2025 · LHR → JFK\nLondon to New York · 5,540 km\nBritish Airways BA117');
   expect(text).toContain('18 Oct 2025 · JFK → LHR');
   expect(text).toContain('TOTALS\n2 flights · 11,079 km');
   expect(text).not.toContain('HND');
@@ -96,7 +96,7 @@ test('the preview accounts for every row, nothing is doubled, and Undo takes onl
   await start('/import');
   await chooseLog(page, logText('myflightradar24.csv'));
   await expect(shown(page, 'From myFlightradar24')).toBeVisible();
-  for (const name of ['4 new flights', '1 already logged', '3 need a look'])
+  for (const name of ['4 new', '1 already logged', '3 need a look'])
     await expect(page.getByRole('group', { name })).toBeVisible();
 
   await button(page, /^Uncle Pat/).click();

@@ -5,10 +5,13 @@ import { totalsOf } from '../stats/totals.ts';
 
 function entryOf(leg: Leg, units: Units): string {
   const { flight, from, to } = leg;
-  return [
-    joinDetails(formatDate(flight.date, flight.datePrecision), routeLabel(leg), `${from.city} to ${to.city}`),
-    joinDetails(serviceLabel(leg), formatDistance(flight.distanceKm, units)),
-  ].join('\n');
+  // Short lines, so that none wraps on a phone.
+  const lines = [
+    joinDetails(formatDate(flight.date, flight.datePrecision), routeLabel(leg)),
+    joinDetails(`${from.city} to ${to.city}`, formatDistance(flight.distanceKm, units)),
+    serviceLabel(leg),
+  ];
+  return lines.filter(Boolean).join('\n');
 }
 
 function totalsText(flown: readonly Leg[], units: Units): string {

@@ -90,21 +90,7 @@ export function ExportScreen(): ReactNode {
         isValid && <Text colour="secondary">No flights on these dates. Try a wider range.</Text>
       ) : (
         <>
-          <Column gap={8}>
-            <GroupLabel>Preview</GroupLabel>
-            <Card style={styles.preview}>
-              <Text size="label" selectable>
-                {textOf(PREVIEWED)}
-              </Text>
-            </Card>
-            {count > LONG_FOR_A_NOTE && !asFile && (
-              <Notice
-                tone="quiet"
-                message="Some notes apps cut off a history this long. The text file holds all of it."
-              />
-            )}
-          </Column>
-          <RowGroup label="Other ways to keep it">
+          <RowGroup label="As a file">
             <ListRow
               {...sends}
               icon="grid"
@@ -128,6 +114,20 @@ export function ExportScreen(): ReactNode {
               />
             )}
           </RowGroup>
+          <Column gap={8}>
+            <GroupLabel>Preview of the text</GroupLabel>
+            <Card style={styles.preview}>
+              <Text size="label" selectable>
+                {textOf(PREVIEWED)}
+              </Text>
+            </Card>
+            {count > LONG_FOR_A_NOTE && !asFile && (
+              <Notice
+                tone="quiet"
+                message="Some notes apps cut off a history this long. The text file holds all of it."
+              />
+            )}
+          </Column>
         </>
       )}
     </Screen>

@@ -71,6 +71,8 @@ export function ImportPreview({ reading, progress, onAnswer, onChoose }: Props):
   return (
     <Screen scroll={false} header={header} footer={footer}>
       <FlashList
+        // It may hold nothing to press, and the keyboard still has to scroll it.
+        tabIndex={0}
         data={isOpen ? [] : reviewItemsOf(reading, plan.near, wanted)}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}

@@ -61,7 +61,7 @@ export function ImportSummary({
         <Divider />
         <Figures
           figures={[
-            [plan.fresh.length, 'new flight'],
+            [plan.fresh.length, 'new', 'new'],
             [plan.logged.length, 'already logged', 'already logged'],
             [plan.near.length + problems.length, 'needs a look', 'need a look'],
           ]}

@@ -1,1 +1,1 @@
-export { ExportScreen as default } from '@/transfer/lazy-screens';
+export { ExportScreen as default } from '@/transfer/routes';

@@ -1,1 +1,1 @@
-export { ImportScreen as default } from '@/transfer/lazy-screens';
+export { ImportScreen as default } from '@/transfer/routes';
