@@ -59,7 +59,7 @@ test('a device that is signed out by another keeps its unsent change for the nex
   await expect(page.getByRole('radio', { name: 'Miles' })).toBeChecked();
 });
 
-test('signing out warns of a file that hasn’t gone up, and then empties the browser', async ({
+test('a file that hasn’t gone up is warned of, and signing out empties the browser', async ({
   page,
   start,
   traveller,
@@ -73,6 +73,9 @@ test('signing out warns of a file that hasn’t gone up, and then empties the br
 
   await page.goto('/account');
   await expect(shown(page, '1 file waiting')).toBeVisible();
+  await button(page, /^Download everything/).click();
+  await expect(page.getByRole('dialog')).toContainText('won’t be in the zip');
+  await inSheet(page, 'Cancel').click();
   await button(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toContainText('You’ll lose 1 change');
   await inSheet(page, 'Sign out').click();

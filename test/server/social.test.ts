@@ -116,3 +116,11 @@ test('a provider that can’t be reached says to use a code, and one that isn’
     { name: 'apple' },
   ]);
 });
+
+test('no opener policy stops a sign-in window from answering the page that opened it', async () => {
+  const { headers } = await fetch(`${server.url}/sign-in`);
+  expect(['content-security-policy', 'cross-origin-opener-policy'].map((name) => headers.has(name))).toEqual([
+    true,
+    false,
+  ]);
+});

@@ -20,8 +20,11 @@ async function deleteAt({ api }: Data, path: string): Promise<void> {
   if ((await api.delete(path)).status !== 204) throw notOurServer();
 }
 
-export async function downloadEverything({ sync, userId }: Data, serverUrl: string): Promise<void> {
+export async function downloadEverything({ sync, files, userId }: Data, serverUrl: string): Promise<void> {
   await sync();
+  const detail = 'Some files haven’t been uploaded from this device yet, and won’t be in the zip.';
+  const question = { title: 'Download now?', detail, confirm: 'Download anyway', danger: false };
+  if (files.state.getState().unsent.length > 0 && !(await askToConfirm(question))) return;
   const headers = { authorization: `Bearer ${await renewTokens(serverUrl, userId)}` };
   await saveZip({ url: `${serverUrl}/account/archive`, headers, name: `godwit-${localDate()}.zip` });
 }

@@ -7,8 +7,8 @@ export async function securityHeaders(app: FastifyInstance, { publicUrl }: Servi
   const secure = publicUrl.startsWith('https:');
   await app.register(helmet, {
     strictTransportSecurity: secure,
-    // Google's sign-in window has to answer the page that opened it.
-    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    // Any opener policy cuts Google's sign-in window off from the page that opened it, once it comes back here.
+    crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
       directives: {
         // Pickers hand over blob: addresses, and the PDF and barcode readers use WebAssembly.
