@@ -26,6 +26,7 @@ describe.each(['spreadsheet.csv', 'myflightradar24.csv', 'flighty.csv'])('%s giv
     ['Windows line ends', `${clean.replaceAll('\n', '\r\n')}\r\n`],
     ['old Mac line ends', clean.replaceAll('\n', '\r')],
     ['headings in capitals', clean.replace(/.*/, (header) => header.toUpperCase())],
+    ['wide brackets in the headings', clean.replace(/.*/, (header) => header.replaceAll('(', '（'))],
     ['codes in lower case', clean.replace(/,[A-Z]{3},[A-Z]{3},/g, (codes) => codes.toLowerCase())],
     ['spaces round the cells', Papa.unparse(rows.map((row) => row.map((cell) => ` ${cell}\u00a0`)))],
     ['empty rows', clean.replaceAll('\n', '\n\n,,,\n')],

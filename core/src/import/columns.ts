@@ -64,7 +64,7 @@ const HEADINGS: Record<ColumnField, string[]> = {
 
 /** A heading without its case, spaces and punctuation. */
 export function headingKey(heading: string): string {
-  return fold(heading).replace(/ /g, '');
+  return fold(heading.normalize('NFKC')).replace(/ /g, '');
 }
 
 /** Matches columns to fields by their headings. A remark in brackets, as in "From (IATA)", needn't be part of the match. */
