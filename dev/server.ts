@@ -32,6 +32,8 @@ function passPagesTo(app: FastifyInstance, metroUrl: string): void {
   metro.on('error', (_error, _request, response) => response.destroy());
   app.get('/*', (request, reply) => {
     reply.hijack();
+    // In development Metro loads a lazy part of the app with eval, which the policy forbids.
+    reply.raw.removeHeader('content-security-policy');
     metro.web(request.raw, reply.raw);
   });
   app.server.on('upgrade', (request, socket, head) => metro.ws(request, socket, head));

@@ -20,6 +20,7 @@ const TROUBLES: Record<Trouble, string> = {
   password: 'This PDF needs a password.',
   protected: 'This PDF is protected, and may need a password.',
   damaged: 'This file seems to be damaged.',
+  unknown: 'Godwit couldn’t show this file just now.',
 };
 const WAY_OUT = `You can still ${share.hasSheet ? 'share' : 'download'} it and open it in another app.`;
 
@@ -33,7 +34,11 @@ export function FileView({ file, error, retry, onEnlarge }: Opening & { onEnlarg
   if (problem) {
     return (
       <Column gap={12} style={[styles.ground, styles.centred]}>
-        <Icon name={trouble && trouble !== 'damaged' ? 'key' : 'alert-circle'} size={28} colour="secondary" />
+        <Icon
+          name={trouble === 'password' || trouble === 'protected' ? 'key' : 'alert-circle'}
+          size={28}
+          colour="secondary"
+        />
         <Text role="alert" size="label" style={styles.problem}>
           {problem}
         </Text>

@@ -5,7 +5,7 @@ import { openPdf, type Pdf } from '@/device/pdf-reader.web';
 import { PALETTES } from '@/theme/tokens';
 
 import { PageCount } from './page-count';
-import type { ViewerProps } from './viewer.types';
+import type { Trouble, ViewerProps } from './viewer.types';
 import { Zoomable } from './zoomable.web';
 
 // Pages further than this from the one in view give their pixels back.
@@ -13,6 +13,7 @@ const PAGES_AROUND = 2;
 // Sharp enough to stand some of the browser's own pinch zoom.
 const LEAST_DENSITY = 2;
 const SETTLE_MS = 120;
+const TROUBLES: Record<string, Trouble | undefined> = { PasswordException: 'password', InvalidPDFException: 'damaged' };
 
 type PageProps = Pick<ViewerProps, 'onTrouble'> & {
   pdf: Pdf;
@@ -62,7 +63,7 @@ export function PdfView({ file: { bytes }, preview, onTrouble }: ViewerProps): R
   useEffect(() => {
     const leaving = new AbortController();
     openPdf(bytes, leaving.signal).then(setPdf, ({ name }: Error) => {
-      if (!leaving.signal.aborted) onTrouble(name === 'PasswordException' ? 'password' : 'damaged');
+      if (!leaving.signal.aborted) onTrouble(TROUBLES[name] ?? 'unknown');
     });
     return () => leaving.abort();
   }, [bytes, onTrouble]);

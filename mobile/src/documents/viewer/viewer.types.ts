@@ -1,6 +1,6 @@
 import type { OpenedFile } from './use-opened-file';
 
-export type Trouble = 'password' | 'protected' | 'damaged';
+export type Trouble = 'password' | 'protected' | 'damaged' | 'unknown';
 
 export type ViewerProps = {
   file: OpenedFile;
