@@ -9,7 +9,6 @@ import { flight } from '../support/flights.ts';
 import { files } from '../support/native/file-system.ts';
 import { press, renderApp } from '../support/native/render-app.tsx';
 
-jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({
