@@ -4,12 +4,16 @@ import type { SignedIn } from '@godwit/core/records';
 import { type ApiClient, apiClient } from '../api-client.ts';
 import { sampleIdToken, sampleProvider } from '../sample-provider.ts';
 import { seedChecklists } from './checklists.ts';
+import { seedDocuments } from './documents.ts';
 import { seedFlights } from './flights.ts';
+import { seedTrips } from './trips.ts';
 
 /** Fills an account with the sample history. Dates are counted from today, so that there is always something coming up. */
 export async function seedSample(api: ApiClient, today: string): Promise<void> {
   await seedFlights(api, today);
+  await seedTrips(api, today);
   await seedChecklists(api);
+  await seedDocuments(api, today);
 }
 
 /** Signs the sample traveller in and, the first time, gives them their history. */

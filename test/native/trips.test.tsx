@@ -7,9 +7,6 @@ import { flight } from '../support/flights.ts';
 import { layOutMaps, press, renderApp, settle } from '../support/native/render-app.tsx';
 import { attraction, stop, trip } from '../support/trips.ts';
 
-// On Android it looks for its native side as soon as it is imported.
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-
 test('a journey becomes a trip offline, and deleting the trip keeps its flights', async () => {
   const flights = [flight('2026-11-09 LHR HND'), flight('2026-11-23 HND LHR')];
   const { stored } = await renderApp('/trips', { flights });

@@ -37,8 +37,9 @@ type Box = Pick<Label, 'at' | 'width' | 'height'>;
 function startPlacing(
   view: View,
   dots: Dot[],
+  pins: Box[],
 ): (kind: Label['kind'], text: string, at: Pixel, radius?: number) => Label | undefined {
-  const taken: Box[] = [];
+  const taken = [...pins];
   const discs = dots.map(({ at, radius }): Box => ({ at, width: radius * 2, height: radius * 2 }));
   const touches = (a: Box, b: Box, clear: number): boolean =>
     Math.abs(a.at[0] - b.at[0]) < (a.width + b.width) / 2 + clear &&
@@ -66,7 +67,8 @@ function startPlacing(
       .filter((label) => !taken.some((other) => touches(label, other, clear)));
     // Home is named even where that covers a neighbour's dot.
     const label =
-      free.find((spot) => !discs.some((disc) => touches(spot, disc, 0))) ?? (taken.length === 0 ? free[0] : undefined);
+      free.find((spot) => !discs.some((disc) => touches(spot, disc, 0))) ??
+      (taken.length === pins.length ? free[0] : undefined);
     if (label) taken.push(label);
     return label;
   };
@@ -107,7 +109,11 @@ export function layOut(
   }
 
   const dots = named.map(([dot]) => dot);
-  const place = startPlacing(view, dots.slice(0, MOST_CODES));
+  const pins = (model.pins ?? []).flatMap((pin): Box | [] => {
+    const at = locate(pin);
+    return at ? { at: [at[0], at[1] - pin.size / 2], width: pin.size, height: pin.size } : [];
+  });
+  const place = startPlacing(view, dots.slice(0, MOST_CODES), pins);
   for (const [dot, kind, text] of named.slice(0, MOST_CODES))
     dot.label = text ? place(kind, text, dot.at, dot.radius) : undefined;
 

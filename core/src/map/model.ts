@@ -24,6 +24,8 @@ export type MapModel = {
   markers?: MapMarker[];
   /** Points joined in order by a line, such as a trip's stops. */
   trail?: Point[];
+  /** Squares that stand on their points, drawn by someone else. Names keep clear of them. */
+  pins?: (Point & { size: number })[];
   /** A flight that is part of the way along, during a replay. */
   flying?: { leg: Leg; share: number };
 };

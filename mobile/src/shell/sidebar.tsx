@@ -13,6 +13,7 @@ import { useIsAtLeast } from '@/theme/layout';
 import { themedStyles } from '@/theme/theme';
 import { CORNERS, TOUCH_SIZE } from '@/theme/tokens';
 
+import { isFormRoute } from './form-routes';
 import { SectionLink } from './section-link';
 import { type Section, useSections } from './sections';
 
@@ -31,7 +32,10 @@ export function Sidebar(): ReactNode {
   const path = usePathname();
   const sections = useSections();
   const { displayName, email } = useProfile();
-  const full = useIsAtLeast('desktop') && !INSIDE_A_TRIP.test(path);
+  // A dialog leaves the page behind it as it was.
+  const [page, setPage] = useState(path);
+  if (page !== path && !isFormRoute({ name: path })) setPage(path);
+  const full = useIsAtLeast('desktop') && !INSIDE_A_TRIP.test(page);
 
   // A screen that belongs to no section, such as a flight, keeps lit the one that it was opened from.
   const here = sections.find(({ href }) => href === `/${path.split('/')[1]}`)?.route;
@@ -64,7 +68,7 @@ export function Sidebar(): ReactNode {
       </Column>
       <Touchable
         aria-label="Your account"
-        onPress={() => router.navigate('/more')}
+        onPress={() => router.navigate('/account')}
         style={[styles.item, styles.account]}
         activeStyle={styles.hovered}
       >

@@ -101,6 +101,7 @@ export function DrawnMap({
     .runOnJS(true)
     .onStart(({ x, y }) => onSelect?.(pick(model, view, [x, y])));
 
+  const shownPins = pins?.(view).slice(0, NATIVE_BUDGET.pins);
   const locate = locator(view);
   return (
     <View style={[size, { backgroundColor: palette.sea, pointerEvents: still ? 'none' : 'auto' }]}>
@@ -108,30 +109,31 @@ export function DrawnMap({
         <View accessible role="img" aria-label={label} collapsable={false} style={size}>
           <Animated.View style={[styles.held, heldStyle]}>
             <Svg {...size}>
-              <SceneSvg scene={sceneOf(model, view, mapColoursOf(palette), { selection, detail })} size={size} />
+              <SceneSvg
+                scene={sceneOf({ ...model, pins: shownPins }, view, mapColoursOf(palette), { selection, detail })}
+                size={size}
+              />
             </Svg>
           </Animated.View>
         </View>
       </GestureDetector>
       <Animated.View style={[StyleSheet.absoluteFill, styles.held, heldStyle]}>
-        {pins?.(view)
-          .slice(0, NATIVE_BUDGET.pins)
-          .map((pin) => {
-            const at = locate(pin);
-            const place = at && {
-              left: at[0] - pin.size / 2,
-              top: at[1] - pin.size / 2,
-              width: pin.size,
-              height: pin.size,
-            };
-            return (
-              place && (
-                <Touchable key={pin.key} aria-label={pin.label} onPress={pin.onPress} style={[styles.pin, place]}>
-                  {pin.draw(whenReady)}
-                </Touchable>
-              )
-            );
-          })}
+        {shownPins?.map((pin) => {
+          const at = locate(pin);
+          const place = at && {
+            left: at[0] - pin.size / 2,
+            top: at[1] - pin.size,
+            width: pin.size,
+            height: pin.size,
+          };
+          return (
+            place && (
+              <Touchable key={pin.key} aria-label={pin.label} onPress={pin.onPress} style={[styles.pin, place]}>
+                {pin.draw(whenReady)}
+              </Touchable>
+            )
+          );
+        })}
       </Animated.View>
       {!still && <ScaleBar view={view} inset={inset} />}
     </View>

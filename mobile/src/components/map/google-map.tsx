@@ -61,7 +61,8 @@ export function GoogleMap({
   const leastScale = Math.max(size.height, 1024) / (2 * Math.PI);
   const [first] = useState(() => frame(focus, size, 'flat', inset, leastScale));
   const [view, setView] = useState(first);
-  const shown = withinBudget(model, view, selection);
+  const shownPins = pins?.(view).slice(0, NATIVE_BUDGET.pins);
+  const shown = withinBudget({ ...model, pins: shownPins }, view, selection);
 
   // Android refuses a duration of zero.
   const glideTo = (next: MapFrame): void =>
@@ -113,11 +114,9 @@ export function GoogleMap({
       >
         <GoogleLines model={shown} selection={selection} />
         <GoogleDots model={shown} view={view} selection={selection} onSelect={onSelect} />
-        {pins?.(view)
-          .slice(0, NATIVE_BUDGET.pins)
-          .map((pin) => (
-            <GooglePin key={pin.key} pin={pin} />
-          ))}
+        {shownPins?.map((pin) => (
+          <GooglePin key={pin.key} pin={pin} />
+        ))}
       </NativeMap>
     </View>
   );

@@ -12,6 +12,7 @@ import { toCoordinate } from './google-lines';
 import type { Pin } from './map-view.types';
 
 const MIDDLE = { x: 0.5, y: 0.5 };
+const FOOT = { x: 0.5, y: 1 };
 // Stopping too soon after layout freezes a blank or cropped picture.
 const SETTLE_MS = 300;
 const RING = 2;
@@ -22,13 +23,24 @@ type StillProps = {
   width: number;
   height: number;
   zIndex: number;
+  anchor?: typeof MIDDLE;
   loaded?: boolean;
   onPress: () => void;
   children: ReactNode;
 };
 
 /** A marker is one view of a fixed size, which the map stops watching once it is drawn. */
-function StillMarker({ point, label, width, height, zIndex, loaded = true, onPress, children }: StillProps): ReactNode {
+function StillMarker({
+  point,
+  label,
+  width,
+  height,
+  zIndex,
+  anchor = MIDDLE,
+  loaded = true,
+  onPress,
+  children,
+}: StillProps): ReactNode {
   const styles = useStyles();
   const [laidOut, setLaidOut] = useState(false);
   const [settled, setSettled] = useState(false);
@@ -42,7 +54,7 @@ function StillMarker({ point, label, width, height, zIndex, loaded = true, onPre
       testID="marker"
       accessibilityLabel={label}
       coordinate={toCoordinate(point)}
-      anchor={MIDDLE}
+      anchor={anchor}
       zIndex={zIndex}
       tracksViewChanges={!settled}
       onPress={onPress}
@@ -63,6 +75,7 @@ export function GooglePin({ pin }: { pin: Pin }): ReactNode {
       width={pin.size}
       height={pin.size}
       zIndex={3}
+      anchor={FOOT}
       loaded={loaded}
       onPress={pin.onPress}
     >

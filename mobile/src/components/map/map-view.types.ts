@@ -2,7 +2,7 @@ import type { Point } from '@godwit/core/geo';
 import type { Focus, Inset, MapModel, Selection, Shape, Size, View } from '@godwit/core/map';
 import type { ReactNode, Ref } from 'react';
 
-/** Something of the caller's own that stands on the map, such as a photo's thumbnail. */
+/** Something of the caller's own that stands on a point of the map, such as a photo's thumbnail. */
 export type Pin = Point & {
   /** Change it whenever the pin's look changes: a phone's map keeps a picture of each pin. */
   key: string;

@@ -53,14 +53,14 @@ function CanvasMap({
 
   const draw = useEffectEvent((view: View, draft: boolean) => {
     if (!canvas.current) return;
-    const scene = sceneOf(model, view, mapColoursOf(palette), { selection, detail, draft });
+    const scene = sceneOf({ ...model, pins: shownPins }, view, mapColoursOf(palette), { selection, detail, draft });
     paintScene(canvas.current, scene, view, draft ? 1 : Math.min(MAX_DENSITY, window.devicePixelRatio));
     const locate = locator(view);
     shownPins?.forEach((pin, index) => {
       const at = locate(pin);
       const { style } = pinLayer.current?.children[index] as HTMLElement;
       style.setProperty('display', at ? 'flex' : 'none');
-      if (at) style.setProperty('transform', `translate(${at[0] - pin.size / 2}px, ${at[1] - pin.size / 2}px)`);
+      if (at) style.setProperty('transform', `translate(${at[0] - pin.size / 2}px, ${at[1] - pin.size}px)`);
     });
   });
   const onRest = useEffectEvent((view: View, byHand: boolean) => {
