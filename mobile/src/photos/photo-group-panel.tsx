@@ -1,8 +1,7 @@
 import { formatCount, formatDateRange } from '@godwit/core/format';
 import type { Photo } from '@godwit/core/records';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Glass } from '@/components/glass';
 import { IconButton } from '@/components/icon-button';
@@ -35,7 +34,9 @@ export function PhotoGroupPanel({ photos, onClose }: { photos: Photo[]; onClose:
         <IconButton icon="x" label="Close" onPress={onClose} />
       </Row>
       <View style={styles.strip}>
-        <FlashList
+        <FlatList
+          initialNumToRender={5}
+          windowSize={3}
           key={photos[0].id}
           horizontal
           data={photos}

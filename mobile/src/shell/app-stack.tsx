@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { isFormRoute } from './form-routes';
 import { Page } from './page';
+import { useScreensAhead } from './screen-named';
 
 // The navigator then hides nothing, and `Page` decides what shows.
 const IN_A_BROWSER: NativeStackNavigationOptions = { presentation: 'transparentModal' };
@@ -10,6 +11,7 @@ const IN_A_BROWSER: NativeStackNavigationOptions = { presentation: 'transparentM
 const AS_SHEET: NativeStackNavigationOptions = { animation: 'slide_from_bottom', animationDuration: 240 };
 
 export function AppStack(): ReactNode {
+  useScreensAhead(true);
   return (
     <Stack
       screenLayout={({ children }) => <Page>{children}</Page>}

@@ -9,9 +9,12 @@ import { share } from '@/device/share';
 import { ThemeRoot } from '@/theme/theme-root';
 
 import { offerUpdate } from './banner';
+import { useScreensAhead } from './screen-named';
 
 export function RootLayout(): ReactNode {
   const signedIn = useSession(({ user }) => user !== null);
+  // While someone reads their mail, so that they can go offline as soon as they are in.
+  useScreensAhead(!signedIn);
   useEffect(() => {
     share.clearCopies();
     keepAppOffline(offerUpdate);

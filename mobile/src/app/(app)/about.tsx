@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '@/account/about-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('AboutScreen');

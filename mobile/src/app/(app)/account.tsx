@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/account/account-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('AccountScreen');

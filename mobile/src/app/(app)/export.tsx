@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '@/transfer/routes';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('ExportScreen');

@@ -1,1 +1,3 @@
-export { UnsyncedScreen as default } from '@/account/unsynced-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('UnsyncedScreen');

@@ -1,1 +1,3 @@
-export { MoreScreen as default } from '@/account/more-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('MoreScreen');

@@ -1,1 +1,3 @@
-export { StatsScreen as default } from '@/stats/stats-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('StatsScreen');

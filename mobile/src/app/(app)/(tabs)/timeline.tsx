@@ -1,1 +1,3 @@
-export { TimelineScreen as default } from '@/timeline/timeline-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('TimelineScreen');

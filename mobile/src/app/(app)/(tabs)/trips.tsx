@@ -1,1 +1,3 @@
-export { TripsScreen as default } from '@/trips/list/trips-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('TripsScreen');

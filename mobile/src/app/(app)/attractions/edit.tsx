@@ -1,1 +1,3 @@
-export { AttractionFormScreen as default } from '@/trips/itinerary/attraction-form-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('AttractionFormScreen');

@@ -1,1 +1,3 @@
-export { ChecklistScreen as default } from '@/checklists/checklist-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('ChecklistScreen');

@@ -1,1 +1,3 @@
-export { ChecklistsScreen as default } from '@/checklists/checklists-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('ChecklistsScreen');

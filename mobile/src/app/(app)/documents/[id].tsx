@@ -1,1 +1,3 @@
-export { DocumentScreen as default } from '@/documents/document-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('DocumentScreen');

@@ -1,1 +1,3 @@
-export { DocumentFormScreen as default } from '@/documents/form/document-form-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('DocumentFormScreen');

@@ -1,1 +1,3 @@
-export { FileScreen as default } from '@/documents/viewer/file-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('FileScreen');

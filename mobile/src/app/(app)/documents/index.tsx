@@ -1,1 +1,3 @@
-export { DocumentsScreen as default } from '@/documents/documents-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('DocumentsScreen');

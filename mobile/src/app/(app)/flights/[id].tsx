@@ -1,1 +1,3 @@
-export { FlightScreen as default } from '@/flights/flight-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('FlightScreen');

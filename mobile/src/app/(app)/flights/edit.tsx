@@ -1,1 +1,3 @@
-export { FlightFormScreen as default } from '@/flights/form/flight-form-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('FlightFormScreen');

@@ -1,1 +1,3 @@
-export { PhotoScreen as default } from '@/photos/viewer/photo-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('PhotoScreen');

@@ -1,1 +1,3 @@
-export { AddPhotosScreen as default } from '@/photos/add/add-photos-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('AddPhotosScreen');

@@ -1,1 +1,3 @@
-export { RouteScreen as default } from '@/flights/route-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('RouteScreen');

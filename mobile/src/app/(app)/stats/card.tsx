@@ -1,1 +1,3 @@
-export { CardScreen as default } from '@/stats/card/card-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('CardScreen');

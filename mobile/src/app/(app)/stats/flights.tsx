@@ -1,1 +1,3 @@
-export { GroupScreen as default } from '@/stats/group-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('GroupScreen');

@@ -1,1 +1,3 @@
-export { RankingScreen as default } from '@/stats/ranking-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('RankingScreen');

@@ -1,1 +1,3 @@
-export { StopFormScreen as default } from '@/trips/itinerary/stop-form-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('StopFormScreen');

@@ -1,1 +1,3 @@
-export { TemplateScreen as default } from '@/checklists/template-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('TemplateScreen');

@@ -1,1 +1,3 @@
-export { TripFormScreen as default } from '@/trips/trip-form-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('TripFormScreen');

@@ -1,1 +1,3 @@
-export { ItineraryMapScreen as default } from '@/trips/itinerary/itinerary-map-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('ItineraryMapScreen');

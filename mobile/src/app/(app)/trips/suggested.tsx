@@ -1,1 +1,3 @@
-export { JourneysScreen as default } from '@/trips/list/journeys-screen';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('JourneysScreen');

@@ -1,1 +1,3 @@
-export { TripLayout as default } from '@/trips/detail/trip-layout';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('TripLayout');

@@ -1,1 +1,3 @@
-export { ChecklistsSection as default } from '@/trips/detail/checklists-section';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('ChecklistsSection');

@@ -1,1 +1,3 @@
-export { DocumentsSection as default } from '@/trips/detail/documents-section';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('DocumentsSection');

@@ -1,1 +1,3 @@
-export { FlightsSection as default } from '@/trips/detail/flights-section';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('FlightsSection');

@@ -1,1 +1,3 @@
-export { ItinerarySection as default } from '@/trips/itinerary/itinerary-section';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('ItinerarySection');

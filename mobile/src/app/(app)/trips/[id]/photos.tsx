@@ -1,1 +1,3 @@
-export { PhotosSection as default } from '@/trips/detail/photos-section';
+import { screenNamed } from '@/shell/screen-named';
+
+export default screenNamed('PhotosSection');

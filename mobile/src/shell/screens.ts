@@ -1,0 +1,37 @@
+// Every screen but Sign-in and the Map. A browser fetches them as one script, once the first screen is up.
+// The router's own lazy routes won't do: whatever two of them share, the bundler loads at the start.
+export { AboutScreen } from '@/account/about-screen';
+export { AccountScreen } from '@/account/account-screen';
+export { MoreScreen } from '@/account/more-screen';
+export { UnsyncedScreen } from '@/account/unsynced-screen';
+export { ChecklistScreen } from '@/checklists/checklist-screen';
+export { ChecklistsScreen } from '@/checklists/checklists-screen';
+export { TemplateScreen } from '@/checklists/template-screen';
+export { DocumentScreen } from '@/documents/document-screen';
+export { DocumentsScreen } from '@/documents/documents-screen';
+export { DocumentFormScreen } from '@/documents/form/document-form-screen';
+export { FileScreen } from '@/documents/viewer/file-screen';
+export { FlightScreen } from '@/flights/flight-screen';
+export { FlightFormScreen } from '@/flights/form/flight-form-screen';
+export { RouteScreen } from '@/flights/route-screen';
+export { AddPhotosScreen } from '@/photos/add/add-photos-screen';
+export { PhotoScreen } from '@/photos/viewer/photo-screen';
+export { CardScreen } from '@/stats/card/card-screen';
+export { GroupScreen } from '@/stats/group-screen';
+export { RankingScreen } from '@/stats/ranking-screen';
+export { StatsScreen } from '@/stats/stats-screen';
+export { TimelineScreen } from '@/timeline/timeline-screen';
+export { ExportScreen } from '@/transfer/export-screen';
+export { ImportScreen } from '@/transfer/import-screen';
+export { ChecklistsSection } from '@/trips/detail/checklists-section';
+export { DocumentsSection } from '@/trips/detail/documents-section';
+export { FlightsSection } from '@/trips/detail/flights-section';
+export { PhotosSection } from '@/trips/detail/photos-section';
+export { TripLayout } from '@/trips/detail/trip-layout';
+export { AttractionFormScreen } from '@/trips/itinerary/attraction-form-screen';
+export { ItineraryMapScreen } from '@/trips/itinerary/itinerary-map-screen';
+export { ItinerarySection } from '@/trips/itinerary/itinerary-section';
+export { StopFormScreen } from '@/trips/itinerary/stop-form-screen';
+export { JourneysScreen } from '@/trips/list/journeys-screen';
+export { TripsScreen } from '@/trips/list/trips-screen';
+export { TripFormScreen } from '@/trips/trip-form-screen';

@@ -1,2 +1,0 @@
-export { ExportScreen } from './export-screen';
-export { ImportScreen } from './import-screen';
