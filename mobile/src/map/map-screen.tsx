@@ -1,9 +1,8 @@
 import { filterLog, type Log } from '@godwit/core/flights';
 import { formatCount, formatNumber } from '@godwit/core/format';
 import { focusOf, isLit, mapOf, type Selection } from '@godwit/core/map';
-import { applyFilter, type FlightFilter, isFiltering } from '@godwit/core/timeline';
-import { mapOfItinerary } from '@godwit/core/trips';
-import { router, useLocalSearchParams } from 'expo-router';
+import { type FlightFilter, isFiltering } from '@godwit/core/timeline';
+import { router } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,8 +11,7 @@ import { Fab } from '@/components/fab';
 import { MapView } from '@/components/map/map-view';
 import type { MapHandle } from '@/components/map/map-view.types';
 import { Row } from '@/components/stack';
-import { useLog } from '@/data/log';
-import { useRecord, useRecords } from '@/data/records';
+import { useRecords } from '@/data/records';
 import { addFlight, openFlight } from '@/flights/actions';
 import { NoFlights } from '@/flights/no-flights';
 import { PhotoGroupPanel } from '@/photos/photo-group-panel';
@@ -21,7 +19,6 @@ import { togglePhotoPins, useMapPhotos } from '@/photos/use-map-photos';
 import { useIsAtLeast, useIsWideBrowser } from '@/theme/layout';
 import { themedStyles } from '@/theme/theme';
 import { openTrip } from '@/trips/actions';
-import { useItinerary } from '@/trips/itinerary/use-itinerary';
 
 import { findAirport } from './airport-finder';
 import { FilterPills, Pill } from './filter-pills';
@@ -29,13 +26,12 @@ import { MapButtons, useShape } from './map-buttons';
 import { SelectionPanel } from './selection-panel';
 import { TotalsPanel } from './totals-panel';
 import { useReplay } from './use-replay';
+import { useShownFlights } from './use-shown-flights';
 import { YearBars } from './year-bars';
 
 const PILLS_HEIGHT = 60;
 const BUTTONS_WIDTH = 60;
 const PANEL_HEIGHT = 150;
-/** The share of all visits that the map opens on. A far-off trip or two is left for the person to pan to. */
-const HOME_SHARE = { narrow: 0.9, wide: 0.97 };
 
 const chosenFlights = (log: Log, selection: Selection | undefined): Log =>
   filterLog(log, (leg) => isLit({ id: leg.route, from: leg.from, to: leg.to }, selection));
@@ -47,30 +43,21 @@ export function MapScreen(): ReactNode {
   const hasSidebar = useIsWideBrowser();
   const shape = useShape();
   const map = useRef<MapHandle>(null);
-  const log = useLog();
-  const { search, year, airline, cabin, trip: tripId } = useLocalSearchParams<FlightFilter>();
-  const trip = useRecord('trips', tripId)?.id;
+  const { log, filter, shown, everyYear, model, opening } = useShownFlights();
   const [picked, setPicked] = useState<Selection>();
   // The airport that was last searched for, which the map moves to.
   const [sought, setSought] = useState<Selection & { turn: number }>();
 
-  const filter = { search, year, airline, cabin, trip };
-  const shown = applyFilter(log, filter);
-  const itinerary = useItinerary(trip ?? '');
-  // A trip with no flights shows its stops.
-  const model = shown.legs.length > 0 ? mapOf(shown) : mapOfItinerary(itinerary);
   const replay = useReplay(shown.flown);
   const photos = useMapPhotos(filter);
   const hasPhotos = useRecords('photos').length > 0;
   const groupOpen = photos.group.length > 0;
   const chosen = picked && chosenFlights(shown, picked);
   const selection = chosen?.legs.length && !groupOpen ? picked : undefined;
-  // The whole log opens on home. Anything less, or photos alone, is shown entire.
   const framedPhotos = isFiltering(filter) || model.airports.length === 0 ? photos.shown : [];
-  const { points } = focusOf(model, isFiltering(filter) ? 1 : HOME_SHARE[wide ? 'wide' : 'narrow']);
   const focus =
     photos.focus ??
-    (chosen && selection === sought ? focusOf(mapOf(chosen)) : { points: [...points, ...framedPhotos] });
+    (chosen && selection === sought ? focusOf(mapOf(chosen)) : { points: [...opening.points, ...framedPhotos] });
   const empty = log.legs.length === 0 && !hasPhotos;
   const panelHeight = PANEL_HEIGHT * (empty && !wide ? 2.6 : groupOpen ? 1.3 : 1);
   const panel = wide ? styles.panel : styles.whole;
@@ -84,7 +71,7 @@ export function MapScreen(): ReactNode {
     photos.closeGroup();
     const { legs } = chosenFlights(shown, next);
     if (next?.kind === 'route' && legs.length === 1) openFlight(legs[0]);
-    else if (next?.kind === 'marker' && trip) openTrip(trip);
+    else if (next?.kind === 'marker' && filter.trip) openTrip(filter.trip);
     else setPicked(next);
   }
 
@@ -140,11 +127,7 @@ export function MapScreen(): ReactNode {
             {(wide || !(selection || groupOpen)) && (
               <View style={panel}>
                 <TotalsPanel flown={shown.flown} replay={replay}>
-                  <YearBars
-                    flown={applyFilter(log, { search, airline, cabin, trip }).flown}
-                    chosen={year}
-                    onChoose={(next) => changeFilter({ year: next })}
-                  />
+                  <YearBars flown={everyYear} chosen={filter.year} onChoose={(next) => changeFilter({ year: next })} />
                 </TotalsPanel>
               </View>
             )}

@@ -12,7 +12,7 @@ import { IconButton } from '@/components/icon-button';
 import { MissingScreen } from '@/components/missing-screen';
 import { Notice } from '@/components/notice';
 import { useData } from '@/data/context';
-import { useLog } from '@/data/log';
+import { useLogAsOpened } from '@/data/log';
 import { newId } from '@/device/ids';
 
 import { deleteFlight } from '../actions';
@@ -30,8 +30,7 @@ export function FlightFormScreen(): ReactNode {
   const params = useLocalSearchParams<Params>();
   const navigation = useNavigation();
   const data = useData();
-  // The form works from the log as it was on opening, so that a sync never changes it under someone's hands.
-  const [log] = useState(useLog());
+  const log = useLogAsOpened();
   const { today } = log;
   const [edited] = useState(() => data.engine.find('flights', params.id ?? ''));
 

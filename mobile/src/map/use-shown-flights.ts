@@ -1,0 +1,40 @@
+import type { Leg, Log } from '@godwit/core/flights';
+import { type Focus, focusOf, type MapModel, mapOf } from '@godwit/core/map';
+import { applyFilter, type FlightFilter, isFiltering } from '@godwit/core/timeline';
+import { mapOfItinerary } from '@godwit/core/trips';
+import { useLocalSearchParams } from 'expo-router';
+
+import { useLog } from '@/data/log';
+import { useRecord } from '@/data/records';
+import { useIsAtLeast } from '@/theme/layout';
+import { useItinerary } from '@/trips/itinerary/use-itinerary';
+
+/** The share of all visits that the map opens on. A far-off trip or two is left for the person to pan to. */
+const HOME_SHARE = { narrow: 0.9, wide: 0.97 };
+
+type ShownFlights = {
+  log: Log;
+  filter: FlightFilter;
+  shown: Log;
+  /** What the filter would leave with no year chosen. */
+  everyYear: Leg[];
+  model: MapModel;
+  /** The whole log opens on home. Anything less is shown entire. */
+  opening: Focus;
+};
+
+/** The flights that the filter in the Map's address leaves, and their map. */
+export function useShownFlights(): ShownFlights {
+  const log = useLog();
+  const wide = useIsAtLeast('tablet');
+  const { search, year, airline, cabin, trip: tripId } = useLocalSearchParams<FlightFilter>();
+  const trip = useRecord('trips', tripId)?.id;
+  const itinerary = useItinerary(trip ?? '');
+
+  const filter = { search, year, airline, cabin, trip };
+  const shown = applyFilter(log, filter);
+  // A trip with no flights shows its stops.
+  const model = shown.legs.length > 0 ? mapOf(shown) : mapOfItinerary(itinerary);
+  const opening = focusOf(model, isFiltering(filter) ? 1 : HOME_SHARE[wide ? 'wide' : 'narrow']);
+  return { log, filter, shown, everyYear: applyFilter(log, { search, airline, cabin, trip }).flown, model, opening };
+}
