@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import { fastify, type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
@@ -6,6 +5,7 @@ import { serializerCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './account/routes.ts';
 import { signedInOnly } from './auth/guard.ts';
 import { authRoutes } from './auth/routes.ts';
+import { compressReplies } from './http/compression.ts';
 import { acceptEmptyJson, answerError, validateWithZod } from './http/errors.ts';
 import { securityHeaders } from './http/headers.ts';
 import { healthRoutes } from './http/health.ts';
@@ -37,7 +37,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   acceptEmptyJson(app);
   await securityHeaders(app, services);
   await app.register(cookie);
-  await app.register(compress, { globalDecompression: false });
+  await compressReplies(app);
   await describeRoutes(app, services);
 
   await app.register(healthRoutes, services);

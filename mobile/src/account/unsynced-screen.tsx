@@ -28,13 +28,14 @@ function titleOf({ entity, record }: Queued): string {
 }
 
 /** Where a refused record can be put right. */
-function editorOf({ entity, record: { id, deletedAt, tripId, checklistId } }: Queued): Href | undefined {
+function editorOf({ entity, record: { id, deletedAt, checklistId } }: Queued): Href | undefined {
   if (deletedAt) return undefined;
   const editors: Partial<Record<typeof entity, Href>> = {
     flights: { pathname: '/flights/edit', params: { id } },
     documents: { pathname: '/documents/edit', params: { id } },
     trips: { pathname: '/trips/edit', params: { id } },
-    stops: `/trips/${String(tripId)}`,
+    stops: { pathname: '/stops/edit', params: { id } },
+    attractions: { pathname: '/attractions/edit', params: { id } },
     photos: `/photos/${id}`,
     templates: `/templates/${id}`,
     checklists: `/checklists/${id}`,

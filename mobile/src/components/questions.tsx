@@ -2,6 +2,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { askInSheet } from './ask-in-sheet';
 import { Button } from './button';
 import { closeSheet, showSheet } from './sheet';
 import { Row } from './stack';
@@ -29,20 +30,11 @@ export function Answers({ confirm, cancel = 'Cancel', danger, busy, onConfirm }:
 export type Question = { title: string; detail?: string } & Pick<AnswersProps, 'confirm' | 'cancel' | 'danger'>;
 
 /** Resolves to whether the person agreed. */
-export function askToConfirm({ title, detail, danger = true, ...labels }: Question): Promise<boolean> {
-  return new Promise((resolve) => {
-    const agree = (): void => {
-      resolve(true);
-      closeSheet();
-    };
-    showSheet({
-      title,
-      detail,
-      closeLabel: null,
-      onClose: () => resolve(false),
-      content: <Answers {...labels} danger={danger} onConfirm={agree} />,
-    });
-  });
+export async function askToConfirm({ title, detail, danger = true, ...labels }: Question): Promise<boolean> {
+  const agreed = await askInSheet<true>({ title, detail, closeLabel: null }, (answer) => (
+    <Answers {...labels} danger={danger} onConfirm={() => answer(true)} />
+  ));
+  return agreed ?? false;
 }
 
 type TextQuestion = {

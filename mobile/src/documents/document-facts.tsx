@@ -1,14 +1,13 @@
 import { WORDING } from '@godwit/core/documents';
-import { formatDate, formatDateRange } from '@godwit/core/format';
+import { formatDate } from '@godwit/core/format';
 import type { TravelDocument } from '@godwit/core/records';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RowGroup } from '@/components/card';
-import { ListRow } from '@/components/list-row';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
+import { TripLink } from '@/components/trip-link';
 import { useRecord } from '@/data/records';
 
 function Fact({ label, value }: { label: string; value: string | null }): ReactNode {
@@ -39,14 +38,7 @@ export function DocumentFacts({ document }: { document: TravelDocument }): React
       )}
       {provider !== null && <Fact label={words.provider} value={provider} />}
       {notes !== null && <Fact label="Notes" value={notes} />}
-      {trip && (
-        <ListRow
-          icon="briefcase"
-          title={trip.name}
-          detail={formatDateRange(trip.startDate, trip.endDate)}
-          onPress={() => router.push(`/trips/${trip.id}`)}
-        />
-      )}
+      {trip && <TripLink trip={trip} />}
     </RowGroup>
   );
 }

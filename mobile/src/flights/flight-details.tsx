@@ -1,5 +1,5 @@
 import { type Leg, legOf, logOf } from '@godwit/core/flights';
-import { formatDateRange, formatOrdinal } from '@godwit/core/format';
+import { formatOrdinal } from '@godwit/core/format';
 import { focusOf, isOnMap, isPolar, mapOf } from '@godwit/core/map';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -16,6 +16,7 @@ import { columnStyle } from '@/components/screen';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { attempt } from '@/components/toast';
+import { TripLink } from '@/components/trip-link';
 import { useData } from '@/data/context';
 import { useRecord, useRecords } from '@/data/records';
 import { useSyncState } from '@/data/syncing';
@@ -76,14 +77,7 @@ export function FlightDetails({ leg, onBack }: { leg: Leg; onBack?: () => void }
               detail={nth < onRoute.length ? `In all: ${countFlights(onRoute, today)}` : undefined}
               onPress={onRoute.length > 1 ? () => router.push(`/routes/${route}`) : undefined}
             />
-            {trip && (
-              <ListRow
-                icon="briefcase"
-                title={trip.name}
-                detail={formatDateRange(trip.startDate, trip.endDate)}
-                onPress={() => router.push(`/trips/${trip.id}`)}
-              />
-            )}
+            {trip && <TripLink trip={trip} />}
           </RowGroup>
           {flight.notes !== null && (
             <Text selectable size="label" colour="secondary" style={styles.notes}>

@@ -39,7 +39,7 @@ export function Sidebar(): ReactNode {
 
   // A screen that belongs to no section, such as a flight, keeps lit the one that it was opened from.
   const here = sections.find(({ href }) => href === `/${path.split('/')[1]}`)?.route;
-  const [current, setCurrent] = useState(here);
+  const [current, setCurrent] = useState(here ?? (/^\/(flights|routes)/.test(path) ? 'timeline' : 'more'));
   if (here && here !== current) setCurrent(here);
 
   return (
