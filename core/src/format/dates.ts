@@ -7,7 +7,7 @@ const PATTERNS: Record<DatePrecision, string> = { day: 'd MMM yyyy', month: 'MMM
 
 /** A calendar date in any date-fns pattern, the same in every zone. */
 export function formatDateAs(date: string, pattern: string): string {
-  return format(new UTCDateMini(`${date}T12:00Z`), pattern);
+  return format(new UTCDateMini(date), pattern);
 }
 
 /** "12 Oct 2026", or "Oct 2026" or "2026" for a date known only that well. */
