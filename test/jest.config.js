@@ -6,7 +6,12 @@ const project = (platform) => ({
   rootDir: `${import.meta.dirname}/..`,
   roots: ['<rootDir>/test/native'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native/libraries.tsx'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/src/$1' },
+  moduleNameMapper: {
+    // The source, which is what Metro takes. In the compiled copy its worklets aren't recognised.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^@/(.*)$': '<rootDir>/mobile/src/$1',
+  },
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',

@@ -1,4 +1,5 @@
 import { button, expect, field, shown, test } from '../support/browser.ts';
+import { dragOnto } from '../support/dragging.ts';
 
 const box = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const lines = (page) => button(page, /^Rename /);
@@ -84,15 +85,7 @@ test('offline, items are pasted, renamed, filed, ticked, hidden, unticked and de
 
 test('items are reordered by dragging and by keys', async ({ page, start, traveller }) => {
   await start(await packingList(traveller, 'Passport', 'Hat', 'Socks'));
-  await button(page, 'Reorder Passport').hover();
-  const { x, y } = await button(page, 'Reorder Socks').boundingBox();
-  await page.mouse.down();
-  await expect(async () => {
-    await page.mouse.move(x + 22, y + 20, { steps: 10 });
-    await page.mouse.move(x + 22, y + 40, { steps: 5 });
-    expect((await button(page, 'Reorder Socks').boundingBox()).y).toBeLessThan(y - 20);
-  }).toPass();
-  await page.mouse.up();
+  await dragOnto(button(page, 'Reorder Passport'), button(page, 'Reorder Socks'), 'mouse');
   await expect.poll(() => storedOrder(traveller)).toEqual(['Hat', 'Socks', 'Passport']);
   await button(page, 'Reorder Socks').press('ArrowUp');
   await expect.poll(() => storedOrder(traveller)).toEqual(['Socks', 'Hat', 'Passport']);
