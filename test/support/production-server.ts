@@ -13,7 +13,7 @@ import { SMTPServer } from 'smtp-server';
 import { freePort } from '../../dev/ports.ts';
 import { throwAwayDatabase } from './database.ts';
 
-const BUILT_SERVER = ['--enable-source-maps', join(import.meta.dirname, '../../server/dist/main.js')];
+const BUILT_SERVER = ['--max-old-space-size=768', join(import.meta.dirname, '../../server/dist/main.js')];
 
 /** Node's arguments for running one of the server's entry points without building it. */
 export const fromSource = (entry = 'main') => [
