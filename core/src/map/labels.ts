@@ -8,6 +8,7 @@ export const LABEL_SIZE = 12;
 const LINE_HEIGHT = 14;
 const MARKER_RADIUS = 12;
 const PIN_RADIUS = 5;
+const DOT_GAP = 8;
 const MOST_CODES = 80;
 const MOST_TOWNS = 60;
 const TOWNS_TRIED = 400;
@@ -98,9 +99,13 @@ export function layOut(
         name,
       ]);
   }
+  // In a long log the lesser airports wait for a closer look, or their dots would hide the land between them.
+  const isCrowded = ([x, y]: Pixel, radius: number): boolean =>
+    airports.length > MOST_CODES &&
+    named.some(([other]) => Math.hypot(other.at[0] - x, other.at[1] - y) < other.radius + radius + DOT_GAP);
   for (const airport of airports) {
     const at = locate(airport);
-    if (at)
+    if (at && !isCrowded(at, airport.radius))
       named.push([
         { kind: 'airport', at, radius: airport.radius, selection: { kind: 'airport', id: airport.id } },
         'code',

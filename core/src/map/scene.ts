@@ -8,7 +8,7 @@ import { coarseLand, type Detail, detailLevelOf, landInSight } from './outlines.
 import { type Pixel, projectionOf, type View } from './view.ts';
 
 const DRAFT_ROUTES = 200;
-const DRAFT_AIRPORTS = 60;
+const DRAFT_AIRPORTS = 100;
 const DRAFT_SMALLEST_LAND_PX = 6;
 export const LIT_WIDTH = 3;
 

@@ -56,7 +56,7 @@ export function FlightDetails({ leg, onBack }: { leg: Leg; onBack?: () => void }
   return (
     <View style={styles.page}>
       <ScrollView contentContainerStyle={{ paddingBottom: bottom + 32 }}>
-        <View style={{ height: MAP_HEIGHT[wide ? 'wide' : 'narrow'] + top }}>
+        <View style={[styles.map, { height: MAP_HEIGHT[wide ? 'wide' : 'narrow'] + top }]}>
           <MapView
             still
             label={`The route from ${from.city} to ${to.city}`}
@@ -108,6 +108,7 @@ export function FlightDetails({ leg, onBack }: { leg: Leg; onBack?: () => void }
 
 const useStyles = themedStyles((colours) => ({
   page: { flex: 1, backgroundColor: colours.page },
+  map: { backgroundColor: colours.quiet },
   content: { marginTop: -OVERLAP },
   notes: { padding: 4 },
   lesser: { justifyContent: 'space-evenly' },

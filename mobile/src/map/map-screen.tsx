@@ -44,6 +44,8 @@ export function MapScreen(): ReactNode {
   const shape = useShape();
   const map = useRef<MapHandle>(null);
   const { log, filter, shown, everyYear, model, opening } = useShownFlights();
+  // Large text makes the panel taller, and the floating button stays above it.
+  const [panelTop, setPanelTop] = useState(PANEL_HEIGHT);
   const [picked, setPicked] = useState<Selection>();
   // The airport that was last searched for, which the map moves to.
   const [sought, setSought] = useState<Selection & { turn: number }>();
@@ -123,7 +125,14 @@ export function MapScreen(): ReactNode {
             onZoom={(ratio) => map.current?.zoomBy(ratio)}
             onFind={() => findAirport({ airports: model.airports, onPick: seek })}
           />
-          <Row gap={12} align="flex-end" style={[styles.panels, styles.apart]}>
+          <Row
+            gap={12}
+            align="flex-end"
+            style={[styles.panels, styles.apart]}
+            onLayout={({ nativeEvent }) =>
+              setPanelTop((last) => (nativeEvent.layout.height > 0 ? nativeEvent.layout.height + 12 : last))
+            }
+          >
             {(wide || !(selection || groupOpen)) && (
               <View style={panel}>
                 <TotalsPanel flown={shown.flown} replay={replay}>
@@ -148,7 +157,7 @@ export function MapScreen(): ReactNode {
             )}
           </Row>
           {!hasSidebar && !selection && !groupOpen && (
-            <Fab label="Add flight" bottom={wide ? undefined : PANEL_HEIGHT + 12} onPress={addFlight} />
+            <Fab label="Add flight" bottom={wide ? undefined : panelTop + 12} onPress={addFlight} />
           )}
         </>
       )}
