@@ -3,6 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 
+import { unzipSync } from 'fflate';
+
 import { uploadFile, uploadForm } from '../../dev/upload.ts';
 
 /** For polling on a busy machine. */
@@ -36,6 +38,11 @@ export async function beginUpload(url, { accessToken }, document, bytes) {
 
 export async function download(api, path) {
   return Buffer.from(await (await api.call('GET', `/media/${path}`)).arrayBuffer());
+}
+
+/** The files in "Download everything", by name. */
+export async function archiveOf(api) {
+  return unzipSync(new Uint8Array(await (await api.call('GET', '/account/archive')).arrayBuffer()));
 }
 
 /** Every file under a folder. */
