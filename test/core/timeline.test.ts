@@ -67,6 +67,7 @@ const wanted = flight('2025-05-01 LHR GRU', {
   aircraft: 'Airbus A350-1000',
   seat: '22K',
   notes: 'Saw the Amazon',
+  tripId: JAPAN.id,
   cabin: 'business',
 });
 const searched = logOf([wanted, flight('2024-05-01 AMS CDG', { cabin: 'economy' })], TODAY);
@@ -85,8 +86,23 @@ test.each([
   '22k',
   'amazon',
   'london brazil',
+  'uk',
+  '2025',
+  'business class',
+  'busi',
+  'japan brazil',
 ])('“%s” finds the flight', (search) => {
-  expect(applyFilter(searched, { search }).legs.map((leg) => leg.flight)).toEqual([wanted]);
+  expect(applyFilter(searched, { search }, [JAPAN]).legs.map((leg) => leg.flight)).toEqual([wanted]);
+});
+
+test.each(['202', 'bus', 'eco'])('“%s” is too short to stand for a year or a class', (search) => {
+  expect(applyFilter(searched, { search }).legs).toEqual([]);
+});
+
+test('a month and a country’s everyday name are found', () => {
+  const log = logOf([flight('2024-05-01 JFK DXB'), flight('2024-01-01 JFK LAX', { datePrecision: 'year' })], TODAY);
+  const count = (search) => applyFilter(log, { search }).legs.length;
+  expect(['USA', 'uae', 'may 2024', 'january'].map(count)).toEqual([2, 1, 1, 0]);
 });
 
 test('filters narrow each other', () => {

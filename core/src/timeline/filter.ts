@@ -1,44 +1,18 @@
 import { filterLog, type Leg, type Log } from '../flights/index.ts';
-import { countryName } from '../reference/countries.ts';
-import { matcher, searchKey } from '../reference/words.ts';
+import type { Trip } from '../records/index.ts';
+import { flightMatcher } from './search.ts';
 
 /** All text, so that it can travel in an address from the Timeline to the Map. */
 export type FlightFilter = { search?: string; year?: string; airline?: string; cabin?: string; trip?: string };
-
-const keys = new WeakMap<object, string>();
-
-function keyOf(owner: object, make: () => string): string {
-  let key = keys.get(owner);
-  if (key === undefined) keys.set(owner, (key = make()));
-  return key;
-}
-
-function wordsOfLeg({ flight, from, to, airline }: Leg): string {
-  const { flightNumber, aircraft, seat, registration, notes } = flight;
-  const airports = [from, to].map((end) =>
-    keyOf(end, () => searchKey(end.iata, end.icao, end.name, end.city, countryName(end.country))),
-  );
-  // "117" finds BA117, "ba 117" too, and "320" the A320.
-  const numbers = `${flightNumber ?? ''} ${aircraft ?? ''}`.replace(/[a-z]/gi, ' ');
-  return (
-    airports.join('') +
-    searchKey(airline, flightNumber, flightNumber?.slice(2), aircraft, numbers, seat, registration, notes)
-  );
-}
-
-/** Builds the search keys. A screen calls this as its search box opens, so that the first key press doesn't wait. */
-export function prepareSearch({ legs }: Log): void {
-  for (const leg of legs) keyOf(leg, () => wordsOfLeg(leg));
-}
 
 export function isFiltering(filter: FlightFilter): boolean {
   return Object.values(filter).some((value) => value?.trim());
 }
 
-export function applyFilter(log: Log, filter: FlightFilter): Log {
+export function applyFilter(log: Log, filter: FlightFilter, trips: readonly Trip[] = []): Log {
   if (!isFiltering(filter)) return log;
   const { search, year, airline, cabin, trip } = filter;
-  const matches = matcher(search ?? '');
+  const matches = flightMatcher(search ?? '', trips);
   return filterLog(
     log,
     (leg) =>
@@ -46,7 +20,7 @@ export function applyFilter(log: Log, filter: FlightFilter): Log {
       (!airline || leg.airline === airline) &&
       (!cabin || leg.flight.cabin === cabin) &&
       (!trip || leg.flight.tripId === trip) &&
-      (!search || matches(keyOf(leg, () => wordsOfLeg(leg)))),
+      matches(leg),
   );
 }
 

@@ -41,7 +41,7 @@ export function TimelineScreen(): ReactNode {
 
   const change = (changed: FlightFilter): void => setFilter((now) => ({ ...now, ...changed }));
   const filtering = isFiltering(filter);
-  const found = applyFilter(log, filter);
+  const found = applyFilter(log, filter, trips);
   const rows = timelineOf(found, filtering ? [] : trips);
   const chosen = split
     ? (found.legs.find(({ flight }) => flight.id === chosenId) ?? found.upcoming[0] ?? found.flown.at(-1))
@@ -77,7 +77,7 @@ export function TimelineScreen(): ReactNode {
           <Column grow>
             <SearchBox
               label="Search flights"
-              placeholder="Place, airline, seat, note…"
+              placeholder="Place, airline, year, note…"
               value={filter.search ?? ''}
               onChange={(search) => change({ search })}
               onClose={() => change({ search: undefined })}
