@@ -12,29 +12,34 @@ import { TextField } from '@/components/text-field';
 import { useAction } from '@/components/use-action';
 import { FONTS, TYPE } from '@/theme/tokens';
 
-import { type Challenge, requestCode } from './challenge';
+import { type Challenge, CODE_MINUTES, requestCode } from './challenge';
 
-type Props = { challenge: Challenge; confirm?: string; onSignedIn?: () => unknown };
+type Props = {
+  challenge: Challenge;
+  onResent: (challenge: Challenge) => void;
+  confirm?: string;
+  onSignedIn: () => unknown;
+};
 
 /** Takes the emailed code, and signs in as its last digit is typed. */
-export function CodeForm({ challenge: first, confirm = 'Sign in', onSignedIn }: Props): ReactNode {
+export function CodeForm({ challenge, onResent, confirm = 'Sign in', onSignedIn }: Props): ReactNode {
   const { serverUrl } = useServices();
-  const [{ email, challengeId }, setChallenge] = useState(first);
+  const { email, challengeId, sentAt } = challenge;
   const [code, setCode] = useState('');
-  const [secondsToWait, setSecondsToWait] = useState(CODE_RESEND_SECONDS);
+  const [now, setNow] = useState(Date.now);
+  const secondsToWait = CODE_RESEND_SECONDS - Math.max(0, Math.floor((now - sentAt) / 1000));
 
   const check = useAction(async (digits: string) => {
     await signIn(serverUrl, 'login', { challengeId, code: digits });
-    await onSignedIn?.();
+    await onSignedIn();
   });
   const resend = useAction(async () => {
-    setChallenge(await requestCode(serverUrl, email));
+    onResent(await requestCode(serverUrl, email));
     setCode('');
-    setSecondsToWait(CODE_RESEND_SECONDS);
   });
 
   useEffect(() => {
-    const timer = setInterval(() => setSecondsToWait((seconds) => Math.max(0, seconds - 1)), 1000);
+    const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
 
@@ -47,7 +52,7 @@ export function CodeForm({ challenge: first, confirm = 'Sign in', onSignedIn }: 
   return (
     <Column gap={16}>
       <Text colour="secondary">
-        We sent {CODE_DIGITS} digits to <Text weight={600}>{email}</Text>. They work for 10 minutes.
+        We sent {CODE_DIGITS} digits to <Text weight={600}>{email}</Text>. They work for {CODE_MINUTES} minutes.
       </Text>
       <TextField
         label="Code"

@@ -15,7 +15,8 @@ function Confirmation({ confirm, onConfirmed }: { confirm: string; onConfirmed: 
   const { email } = useProfile();
   const [challenge, setChallenge] = useState<Challenge>();
   const send = useAction(async () => setChallenge(await requestCode(serverUrl, email)));
-  if (challenge) return <CodeForm challenge={challenge} confirm={confirm} onSignedIn={onConfirmed} />;
+  if (challenge)
+    return <CodeForm challenge={challenge} onResent={setChallenge} confirm={confirm} onSignedIn={onConfirmed} />;
   return (
     <>
       {send.error !== undefined && <Notice message={send.error} />}

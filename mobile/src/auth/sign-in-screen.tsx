@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/api/services';
@@ -11,7 +11,7 @@ import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { watchNetwork } from '@/device/network';
 
-import type { Challenge } from './challenge';
+import { awaitCode, forgetExpiredCode, useAwaitedCode } from './challenge';
 import { CodeForm } from './code-form';
 import { EmailForm } from './email-form';
 import { ProviderButtons } from './provider-buttons';
@@ -19,7 +19,8 @@ import { ProviderButtons } from './provider-buttons';
 export function SignInScreen(): ReactNode {
   const { serverUrl } = useServices();
   const { lapsedEmail } = useSession();
-  const [challenge, setChallenge] = useState<Challenge>();
+  const { challenge } = useAwaitedCode();
+  useLayoutEffect(forgetExpiredCode, []);
 
   // A logout that fails here is still owed, and goes before the next sign-in.
   useEffect(
@@ -36,8 +37,8 @@ export function SignInScreen(): ReactNode {
             Check your email
           </Text>
           <Column gap={4}>
-            <CodeForm challenge={challenge} />
-            <Button kind="text" label="Use another address" onPress={() => setChallenge(undefined)} />
+            <CodeForm challenge={challenge} onResent={awaitCode} onSignedIn={() => awaitCode(null)} />
+            <Button kind="text" label="Use another address" onPress={() => awaitCode(null)} />
           </Column>
         </>
       ) : (
@@ -52,7 +53,7 @@ export function SignInScreen(): ReactNode {
             <Notice tone="primary" message="Sign in again to carry on. Your unsent changes are safe on this device." />
           )}
           <ProviderButtons />
-          <EmailForm initial={lapsedEmail ?? ''} onSent={setChallenge} />
+          <EmailForm initial={lapsedEmail ?? ''} onSent={awaitCode} />
         </>
       )}
     </Screen>

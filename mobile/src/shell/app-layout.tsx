@@ -12,6 +12,7 @@ import { useIsWideBrowser } from '@/theme/layout';
 
 import { AppStack } from './app-stack';
 import { WithBanner } from './banner';
+import { useFirstAddress } from './first-address';
 import { Sidebar } from './sidebar';
 
 function SignedInApp(): ReactNode {
@@ -19,6 +20,7 @@ function SignedInApp(): ReactNode {
   useBackgroundSync();
   useUnitsFromProfile();
   useAutoLock();
+  useFirstAddress();
   return (
     <Row grow align="stretch">
       {wide && <Sidebar />}

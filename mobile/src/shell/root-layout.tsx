@@ -10,6 +10,7 @@ import { ThemeRoot } from '@/theme/theme-root';
 
 import { offerUpdate } from './banner';
 import { useScreensAhead } from './screen-named';
+import { WindowTitle } from './window-title';
 
 export function RootLayout(): ReactNode {
   const signedIn = useSession(({ user }) => user !== null);
@@ -22,6 +23,7 @@ export function RootLayout(): ReactNode {
 
   return (
     <ThemeRoot>
+      <WindowTitle />
       <GestureRoot style={styles.fill}>
         {/* One for the whole app, at the top of the window where it measures right. Edge-to-edge Android needs it too. */}
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
