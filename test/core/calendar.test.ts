@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import { DAY_MS, HOUR_MS, readTypedDate, readTypedTime, utcDate, zoneOffset } from '@godwit/core/calendar';
+import { DAY_MS, daysBetween, HOUR_MS, readTypedDate, readTypedTime, utcDate, zoneOffset } from '@godwit/core/calendar';
 import { formatDateAs } from '@godwit/core/format';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -30,10 +30,19 @@ test.each([
   ['1998', '1998-01-01', 'year'],
   ['Oct 1998', '1998-10-01', 'month'],
   ['1998-10', '1998-10-01', 'month'],
-  ['3 Feb', '2026-02-03', 'day'],
+  ['3 May', '2026-05-03', 'day'],
+  ['3 Feb', '2027-02-03', 'day'],
   ['Yesterday', '2026-10-11', 'day'],
 ])('“%s” is %s, known to the %s', (typed, date, precision) => {
   expect(readTypedDate(typed, TODAY)).toEqual({ date, precision });
+});
+
+test('a date with no year is never more than half a year from the day it is said to be around', () => {
+  holds(between('2000', '2040').map(utcDate), between('2001', '2001-12-31').map(utcDate), (around, day) => {
+    const { date } = readTypedDate(formatDateAs(day, 'd MMM'), TODAY, around);
+    expect(date.slice(5)).toBe(day.slice(5));
+    expect(Math.abs(daysBetween(around, date))).toBeLessThanOrEqual(183);
+  });
 });
 
 test.each(['', '29/2/2025', '31 June 2026', '1/13/2026', '12 Ju 2026', '12/10/202', '1 2 3 4'])(

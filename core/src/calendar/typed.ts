@@ -1,6 +1,6 @@
-import { addDays, utcDate, yearOf } from './dates.ts';
+import { addDays, daysBetween, utcDate, yearOf } from './dates.ts';
 
-const MONTHS = [
+export const MONTHS = [
   'january',
   'february',
   'march',
@@ -51,8 +51,11 @@ function build(year: number, month: number, day: number, precision: DatePrecisio
   return real ? { date: utcDate(moment.getTime()), precision } : undefined;
 }
 
-/** Reads a date as people type one: "12/10/26", "12 Oct", "Oct 12th, 2026", "2026-10-12", "Oct 1998", "1998". Numbers are day first. */
-export function readTypedDate(typed: string, today: string): RoughDate | undefined {
+/**
+ * Reads a date as people type one: "12/10/26", "12 Oct", "Oct 12th, 2026", "2026-10-12", "Oct 1998", "1998". Numbers are day first.
+ * Without a year, it is the nearest such day to `around`.
+ */
+export function readTypedDate(typed: string, today: string, around = today): RoughDate | undefined {
   const text = typed.trim().toLowerCase();
   const nearby = NEARBY_DAYS.get(text);
   if (nearby !== undefined) return { date: addDays(today, nearby), precision: 'day' };
@@ -66,7 +69,12 @@ export function readTypedDate(typed: string, today: string): RoughDate | undefin
   if (parts.length === 2 && isYear(parts[1])) return build(Number(parts[1]), monthNumber(parts[0]), 1, 'month');
 
   const [day, month] = /^\d/.test(parts[0]) ? parts : [parts[1], parts[0]];
-  return build(parts[2] ? fullYear(parts[2], today) : yearOf(today), monthNumber(month), Number(day), 'day');
+  const years = parts[2] ? [fullYear(parts[2], today)] : [-1, 0, 1].map((step) => yearOf(around) + step);
+  const distance = ({ date }: RoughDate): number => Math.abs(daysBetween(around, date));
+  return years
+    .flatMap((year) => build(year, monthNumber(month), Number(day), 'day') ?? [])
+    .sort((a, b) => distance(a) - distance(b))
+    .at(0);
 }
 
 /** Reads a clock time as people type one: "08:25", "825", "8.25", "8:25 pm", "20h25". */

@@ -7,6 +7,8 @@ export type DateFieldProps = Labelled &
     rough?: boolean;
     /** Where the calendar opens while the field is empty. Today by default. */
     near?: string | null;
+    /** For a date that has usually gone by, so that "5 May" typed in January means last May. */
+    past?: boolean;
   };
 
 /** The value is `HH:MM`, or empty. */

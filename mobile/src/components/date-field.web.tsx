@@ -1,4 +1,11 @@
-import { localDate, readTypedDate, readTypedTime, type RoughDate, writeRoughDate } from '@godwit/core/calendar';
+import {
+  addDays,
+  localDate,
+  readTypedDate,
+  readTypedTime,
+  type RoughDate,
+  writeRoughDate,
+} from '@godwit/core/calendar';
 import { formatRoughDate } from '@godwit/core/format';
 import { type ReactNode, useState } from 'react';
 
@@ -8,15 +15,20 @@ import { IconButton } from './icon-button';
 import { closeSheet, showSheet } from './sheet';
 import { TextField, type TextFieldProps } from './text-field';
 
-type TidiedProps = TextFieldProps & { read: (typed: string) => string | undefined };
+// A date with no year is the one within half a year of so many days from today:
+// eleven months back and one ahead for the past, and otherwise three back and nine ahead.
+const USUAL_DAY = { past: -152, plans: 91 };
 
-/** Shows text as it is typed, and the tidy value once the focus leaves. */
-function TidiedField({ value, onChange, read, ...props }: TidiedProps): ReactNode {
+type TidiedProps = TextFieldProps & { read: (typed: string) => string | undefined; unreadable: string };
+
+/** Shows text as it is typed, and once the focus leaves, the tidy value or that it can't be read. */
+function TidiedField({ value, onChange, read, unreadable, error, ...props }: TidiedProps): ReactNode {
   const [typed, setTyped] = useState<string>();
   return (
     <TextField
       {...props}
       value={typed ?? value}
+      error={error ?? (typed === undefined && value?.trim() && !read(value) ? unreadable : undefined)}
       onChange={(text) => {
         setTyped(text);
         onChange(read(text) ?? text);
@@ -26,9 +38,12 @@ function TidiedField({ value, onChange, read, ...props }: TidiedProps): ReactNod
   );
 }
 
-export function DateField({ value, rough, near, ...props }: DateFieldProps): ReactNode {
+export function DateField({ value, rough, near, past, ...props }: DateFieldProps): ReactNode {
+  const today = localDate();
+  const nearDate = readTypedDate(near ?? '', today)?.date;
+  const around = nearDate ?? addDays(today, USUAL_DAY[past ? 'past' : 'plans']);
   const read = (text: string | null | undefined): RoughDate | undefined => {
-    const date = readTypedDate(text ?? '', localDate());
+    const date = readTypedDate(text ?? '', today, around);
     return rough || date?.precision === 'day' ? date : undefined;
   };
   const current = read(value);
@@ -40,9 +55,7 @@ export function DateField({ value, rough, near, ...props }: DateFieldProps): Rea
     };
     showSheet({
       title: props.label,
-      content: (
-        <Calendar start={(current ?? read(near))?.date ?? localDate()} chosen={value} rough={rough} onPick={onPick} />
-      ),
+      content: <Calendar start={current?.date ?? nearDate ?? today} chosen={value} rough={rough} onPick={onPick} />,
     });
   }
 
@@ -50,6 +63,7 @@ export function DateField({ value, rough, near, ...props }: DateFieldProps): Rea
     <TidiedField
       {...props}
       placeholder="12 Oct 2026"
+      unreadable="Enter a date such as 12 Oct 2026."
       value={current ? formatRoughDate(current) : value}
       read={(text) => {
         const date = read(text);
@@ -73,5 +87,13 @@ export function TimeField(props: TimeFieldProps): ReactNode {
       onPress={() => props.onChange('')}
     />
   );
-  return <TidiedField {...props} inputMode="decimal" read={readTypedTime} trailing={Boolean(props.value) && clear} />;
+  return (
+    <TidiedField
+      {...props}
+      inputMode="decimal"
+      read={readTypedTime}
+      unreadable="Enter a time such as 08:25."
+      trailing={Boolean(props.value) && clear}
+    />
+  );
 }
