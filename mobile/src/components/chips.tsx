@@ -15,7 +15,7 @@ type Props = TouchableProps & {
   /** Makes the chip one of a set of choices. */ selected?: boolean;
 };
 
-export function Chip({ label, icon, selected, ...props }: Props): ReactNode {
+export function Chip({ label, icon, selected, style, ...props }: Props): ReactNode {
   const styles = useStyles();
   const ink = selected ? 'onPrimary' : 'text';
   return (
@@ -24,7 +24,7 @@ export function Chip({ label, icon, selected, ...props }: Props): ReactNode {
       aria-checked={selected}
       haptic="choice"
       hitSlop={4}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, selected && styles.selected, style]}
       activeStyle={!selected && styles.active}
       {...props}
     >

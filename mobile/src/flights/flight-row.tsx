@@ -56,8 +56,9 @@ export function FlightRow({
   const data = useData();
   const units = useUnits();
   const { flight, from, to } = leg;
+  const upcoming = flight.date > today;
   const cities = `${from.city} to ${to.city}`;
-  const details = joinDetails(!inMonth && String(leg.year), serviceLabel(leg));
+  const details = joinDetails(!inMonth && !upcoming && String(leg.year), serviceLabel(leg));
   const showActions = (): void => (onLongPress ? onLongPress(leg) : showFlightMenu(data, leg));
 
   return (
@@ -87,7 +88,7 @@ export function FlightRow({
             <Icon name="plane" size={15} colour="primaryFaded" />
             <Text weight="mono">{to.code}</Text>
           </Row>
-          {flight.date > today ? (
+          {upcoming ? (
             <Tag label={formatCountdown(today, flight.date)} />
           ) : (
             <Text size="detail" colour="secondary">
@@ -99,7 +100,7 @@ export function FlightRow({
           <Text size="detail" numberOfLines={1} style={styles.cities}>
             {cities}
           </Text>
-          {flight.date <= today && (
+          {!upcoming && (
             <Text size="detail" colour="secondary">
               {formatDistance(flight.distanceKm, units)}
             </Text>

@@ -15,6 +15,14 @@ type Props = TouchableProps & { section: Section; current: boolean; labelSize?: 
 export function SectionLink({ section: { label, icon, badge }, current, labelSize, ...props }: Props): ReactNode {
   const styles = useStyles();
   const colour = current ? 'primary' : 'secondary';
+  const inRow = labelSize === 'body';
+  const count = Boolean(badge) && (
+    <View style={[styles.badge, inRow ? styles.last : styles.corner]}>
+      <Text size="tag" colour="card" allowFontScaling={false}>
+        {badge}
+      </Text>
+    </View>
+  );
   return (
     <Touchable
       role="tab"
@@ -25,28 +33,22 @@ export function SectionLink({ section: { label, icon, badge }, current, labelSiz
     >
       <View>
         <Icon name={icon} size={22} colour={colour} />
-        {Boolean(badge) && (
-          <View style={styles.badge}>
-            <Text size="tag" colour="card" allowFontScaling={false}>
-              {badge}
-            </Text>
-          </View>
-        )}
+        {!inRow && count}
       </View>
       {labelSize && (
         <Text size={labelSize} weight={600} colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {label}
         </Text>
       )}
+      {inRow && count}
     </Touchable>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
+  corner: { position: 'absolute', top: -7, left: 17 },
+  last: { marginLeft: 'auto', minWidth: 20, paddingVertical: 2 },
   badge: {
-    position: 'absolute',
-    top: -6,
-    left: 15,
     minWidth: 16,
     paddingHorizontal: 4,
     alignItems: 'center',
