@@ -1,3 +1,5 @@
+import { formatDateAs } from '@godwit/core/format';
+
 import { button, expect, field, shown, test } from '../support/browser.ts';
 import { WIDE } from '../support/chromium.ts';
 import { logFlight, pickAirport } from '../support/flight-form.ts';
@@ -88,6 +90,7 @@ test('errors sit at their fields, and an odd duration only warns', async ({ page
 
   await field(page, 'Date').fill('28/2/25');
   await pickAirport(page, 'To', 'CDG');
+  await expect(page.getByRole('alert')).toHaveText([/^Use 2 to 8/]);
   await field(page, 'Flight number').fill('');
   await field(page, 'Departs').fill('10');
   await field(page, 'Arrives').fill('11');
@@ -96,6 +99,33 @@ test('errors sit at their fields, and an odd duration only warns', async ({ page
   await expect(shown(page, /^10 h is very long/)).toBeVisible();
   await button(page, 'Save flight').click();
   expect(await added(traveller)).toMatchObject({ date: '2025-02-28', arrLocal: '21:00', durationMin: 600 });
+});
+
+test('an error goes as soon as the other field of its rule is put right', async ({ page, start }) => {
+  await start('/trips/edit');
+  await field(page, 'Name').fill('Lisbon');
+  await field(page, 'Starts').fill('12 May 2025');
+  await field(page, 'Ends').fill('9 may');
+  await button(page, 'Save trip').click();
+  await expect(page.getByRole('alert')).toHaveText('A trip can’t end before it starts.');
+  await field(page, 'Starts').fill('2 May 2025');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a date or time is read as the focus leaves it, and a flight with no year is in the past', async ({
+  page,
+  start,
+}) => {
+  await start('/flights/edit');
+  const inDays = (days) => new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);
+  const meant = [inDays(-250), inDays(-251)].find((date) => !date.endsWith('02-29'));
+  await field(page, 'Date').fill(formatDateAs(meant, 'd MMM'));
+  await field(page, 'Departs').fill('25:70');
+  await expect(field(page, 'Date')).toHaveValue(formatDateAs(meant, 'EEE d MMM yyyy'));
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await field(page, 'Date').fill('soon');
+  await field(page, 'Seat').focus();
+  await expect(page.getByRole('alert')).toHaveText([/^Enter a date/, /^Enter a time/]);
 });
 
 test('an old flight is dated by year or by month, typed or picked', async ({ page, start, traveller }) => {
@@ -162,6 +192,8 @@ test.describe('on a wide screen', () => {
 
     await tabTo(button(page, 'Add flight'));
     await keyboard.press('Enter');
+    await expect(field(page, 'To')).toBeFocused();
+    for (let presses = 0; presses < 3; presses += 1) await keyboard.press('Shift+Tab');
     await typeIn('Date', '9 nov 2025');
     await typeIn('To', 'tokyo');
     await keyboard.press('ArrowDown');

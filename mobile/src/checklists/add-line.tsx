@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { messageOf } from '@/api/errors';
 import { IconButton } from '@/components/icon-button';
+import { useLeaveGuard } from '@/components/leave-guard';
 import { columnStyle } from '@/components/screen';
 import { TextField } from '@/components/text-field';
 import { themedStyles } from '@/theme/theme';
@@ -20,6 +21,7 @@ export function AddLine({ lines, onAdd }: Props): ReactNode {
   const [typed, setTyped] = useState('');
   const [category, setCategory] = useState<string | null>(null);
   const [error, setError] = useState<string>();
+  useLeaveGuard(typed.trim() !== '');
 
   function add(text: string): void {
     setTyped('');

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Checkbox } from '@/components/checkbox';
@@ -10,8 +10,13 @@ import { SwipeRow } from '@/components/swipe-row';
 import { Text } from '@/components/text';
 import { attempt } from '@/components/toast';
 import { Touchable } from '@/components/touchable';
-import { themedStyles } from '@/theme/theme';
-import { TOUCH_SIZE, TYPE } from '@/theme/tokens';
+import { TOUCH_SIZE } from '@/theme/tokens';
+
+import { RenameField } from './rename-field';
+
+// On a narrower screen the words need the room, and a long press opens the menu.
+const ROOM_FOR_MENU = 360;
+const MENU_ACTION = [{ name: 'longpress', label: 'Change category or delete' }];
 
 /** An item of a checklist, or a line of a template, which can't be ticked. */
 export type Line = {
@@ -38,14 +43,8 @@ export function LineRow({
   onCategorise,
   onDelete,
 }: Props): ReactNode {
-  const styles = useStyles();
-  const [typed, setTyped] = useState<string>();
-
-  // A name that is refused stays in the field.
-  async function finishRenaming(): Promise<void> {
-    if (typed?.trim() && typed !== text) await onChange({ text: typed });
-    setTyped(undefined);
-  }
+  const [renaming, setRenaming] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
 
   function showActions(): void {
     showMenu({
@@ -57,23 +56,28 @@ export function LineRow({
     });
   }
 
+  const tick = checked !== undefined && (
+    <Checkbox label={text} checked={checked} onChange={(next) => attempt(() => onChange({ checked: next }))} />
+  );
+
   return (
     <Card style={styles.row}>
       <Column grow>
-        <SwipeRow name={text} onDelete={onDelete}>
-          <Row style={checked === undefined && styles.unticked}>
-            {checked !== undefined && (
-              <Checkbox
-                label={text}
-                checked={checked}
-                onChange={(next) => attempt(() => onChange({ checked: next }))}
-              />
-            )}
-            {typed === undefined ? (
+        {renaming ? (
+          <Row style={!tick && styles.unticked}>
+            {tick}
+            <RenameField text={text} onSave={(typed) => onChange({ text: typed })} onClose={() => setRenaming(false)} />
+          </Row>
+        ) : (
+          <SwipeRow name={text} onDelete={onDelete}>
+            <Row style={!tick && styles.unticked}>
+              {tick}
               <Touchable
                 aria-label={`Rename ${text}`}
+                accessibilityActions={MENU_ACTION}
+                onAccessibilityAction={showActions}
                 shrink={1}
-                onPress={() => setTyped(text)}
+                onPress={() => setRenaming(true)}
                 onLongPress={showActions}
                 style={styles.words}
               >
@@ -86,45 +90,29 @@ export function LineRow({
                   </Text>
                 )}
               </Touchable>
-            ) : (
-              <TextInput
-                aria-label="Item"
-                autoFocus
-                returnKeyType="done"
-                value={typed}
-                onChangeText={setTyped}
-                onBlur={() => attempt(finishRenaming)}
-                onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && setTyped(undefined)}
-                style={[styles.words, styles.input]}
-              />
-            )}
-          </Row>
-        </SwipeRow>
+            </Row>
+          </SwipeRow>
+        )}
       </Column>
-      <IconButton
-        kind="bare"
-        icon="more-horizontal"
-        colour="secondary"
-        label={`Actions for ${text}`}
-        onPress={showActions}
-        style={styles.more}
-      />
+      {width / fontScale >= ROOM_FOR_MENU && (
+        <IconButton
+          kind="bare"
+          icon="more-horizontal"
+          colour="secondary"
+          label={`Actions for ${text}`}
+          onPress={showActions}
+          style={styles.more}
+        />
+      )}
       {handle}
     </Card>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4, paddingVertical: 2 },
   unticked: { paddingLeft: 8 },
   words: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, padding: 4, justifyContent: 'center', outlineOffset: -2 },
-  input: {
-    fontSize: TYPE.body.fontSize,
-    fontFamily: TYPE.body.fontFamily,
-    color: colours.text,
-    borderRadius: 8,
-    backgroundColor: colours.primaryTint,
-  },
   done: { textDecorationLine: 'line-through' },
   more: { marginRight: -8 },
-}));
+});

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useColours } from '@/theme/theme';
 import type { Colour } from '@/theme/tokens';
 
 import { Appear } from './appear';
+import { Touchable } from './touchable';
 
 /** Dims what is behind a sheet or dialog. Put it last, so that focus starts on the content; it is drawn underneath. */
 export function Backdrop({ colour, onPress }: { colour: Colour; onPress: () => void }): ReactNode {
@@ -15,7 +16,7 @@ export function Backdrop({ colour, onPress }: { colour: Colour; onPress: () => v
       duration={150}
       style={[StyleSheet.absoluteFill, styles.behind, { backgroundColor: colours[colour] }]}
     >
-      <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.fill} />
+      <Touchable role="none" accessible={false} tabIndex={-1} shrink={1} onPress={onPress} style={styles.fill} />
     </Appear>
   );
 }

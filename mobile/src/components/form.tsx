@@ -1,46 +1,13 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { type FieldPath, type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { messageOf, refusalIn } from '@/api/errors';
 import { feel } from '@/device/haptics';
 
 import { FormFrame, type FormFrameProps } from './form-frame';
-import { askToConfirm } from './questions';
+import { useLeaveGuard } from './leave-guard';
 import { SubmitContext } from './text-field';
 import { attempt } from './toast';
-
-/** Asks before unsaved work is left behind. Work passed to the returned function may leave without the question. */
-export function useLeaveGuard(unsaved: boolean): (work: () => unknown) => Promise<void> {
-  const navigation = useNavigation();
-  const mayLeave = useRef(false);
-
-  usePreventRemove(unsaved, async ({ data }) => {
-    const question = {
-      title: 'Discard your changes?',
-      detail: 'They haven’t been saved.',
-      confirm: 'Discard',
-      cancel: 'Keep editing',
-    };
-    if (mayLeave.current || (await askToConfirm(question))) navigation.dispatch(data.action);
-  });
-
-  useEffect(() => {
-    if (process.env.EXPO_OS !== 'web' || !unsaved) return undefined;
-    const ask = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [unsaved]);
-
-  return async (work) => {
-    mayLeave.current = true;
-    // The router carries a move out after the next render, so the guard stays open a moment longer.
-    await Promise.resolve()
-      .then(work)
-      .finally(() => setTimeout(() => (mayLeave.current = false), 500));
-  };
-}
 
 type Props<Values extends FieldValues, Checked> = Omit<FormFrameProps, 'onSave' | 'saving' | 'error'> & {
   form: UseFormReturn<Values, unknown, Checked>;
@@ -55,8 +22,15 @@ export function Form<Values extends FieldValues, Checked>({
   remove,
   ...frame
 }: Props<Values, Checked>): ReactNode {
-  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const { isDirty, isSubmitted, isSubmitting, errors } = useFormState({ control: form.control });
   const leaving = useLeaveGuard(isDirty);
+
+  // Rules span fields, so once Save has been tried, any change checks them all again.
+  useEffect(
+    () =>
+      isSubmitted ? form.subscribe({ formState: { values: true }, callback: () => void form.trigger() }) : undefined,
+    [form, isSubmitted],
+  );
 
   function showFailure(error: unknown): void {
     const field = refusalIn(error)?.refusal.field;

@@ -10,6 +10,7 @@ import { CORNERS } from '@/theme/tokens';
 
 import { Appear } from './appear';
 import { Backdrop } from './backdrop';
+import { useBrowserBack } from './browser-back';
 import { Button } from './button';
 import { Overlay } from './overlay';
 import { Column } from './stack';
@@ -47,6 +48,7 @@ export function SheetHost(): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsAtLeast('tablet');
   useEffect(() => closeSheet, []);
+  useBrowserBack(sheet !== undefined, closeSheet);
   if (!sheet) return null;
 
   const { title, detail, content, closeLabel = 'Cancel' } = sheet;

@@ -1,9 +1,18 @@
 import type { KeyboardEvent, MouseEvent, ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { type GestureResponderEvent, Pressable, StyleSheet } from 'react-native';
 
 import { LONG_PRESS_MS } from '@/theme/tokens';
 
 import type { TouchableProps } from './touchable.types';
+
+let lastPressed: unknown;
+
+/** The second half of a double click lands on whatever the first half opened, which nobody meant to press. */
+function isStray({ nativeEvent, currentTarget }: GestureResponderEvent): boolean {
+  const stray = (nativeEvent as unknown as UIEvent).detail === 2 && currentTarget !== lastPressed;
+  lastPressed = currentTarget;
+  return stray;
+}
 
 /** Everything that can be pressed is built on this. */
 export function Touchable({
@@ -33,7 +42,7 @@ export function Touchable({
     <Pressable
       role={role}
       delayLongPress={LONG_PRESS_MS}
-      onPress={() => onPress?.()}
+      onPress={(event) => isStray(event) || onPress?.()}
       {...browserEvents}
       {...props}
       style={({ pressed, hovered }) => [

@@ -51,9 +51,20 @@ type Props = Bound<number | null> & {
   likely: number[];
   /** Shows them without waiting for the focus. */
   offered: boolean;
+  autoFocus?: boolean;
 };
 
-export function AirportField({ label, value, onChange, error, onMount, visits, likely, offered }: Props): ReactNode {
+export function AirportField({
+  label,
+  value,
+  onChange,
+  error,
+  onMount,
+  visits,
+  likely,
+  offered,
+  autoFocus,
+}: Props): ReactNode {
   const styles = useStyles();
   const [typed, setTyped] = useState('');
   const [changing, setChanging] = useState(false);
@@ -111,7 +122,7 @@ export function AirportField({ label, value, onChange, error, onMount, visits, l
       hint={
         typed.trim() && options.length === 0 ? 'No airport matches that. Try its city or three-letter code.' : undefined
       }
-      autoFocus={changing}
+      autoFocus={autoFocus || changing}
       autoCapitalize="none"
       offered={offered || typed !== ''}
       options={options}

@@ -4,8 +4,7 @@ import type { UseFormReturn } from 'react-hook-form';
 
 export type DraftForm = UseFormReturn<Draft, unknown, FlightFields>;
 
-/** Sets fields as though the person had. Once Save has been tried, the whole form is checked again, since its rules span fields. */
+/** Sets fields as though the person had. */
 export function fill(form: DraftForm, fields: Partial<Draft>): void {
   for (const [name, value] of Object.entries(fields)) form.setValue(name as keyof Draft, value, { shouldDirty: true });
-  if (form.formState.isSubmitted) void form.trigger();
 }

@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { DateField } from '@/components/date-field';
 import { useField } from '@/components/field';
 import { FieldGroup } from '@/components/form-layout';
+import { useIsWideBrowser } from '@/theme/layout';
 
 import { AirportField } from './airport-field';
 import { type DraftForm, fill } from './draft-form';
@@ -17,6 +18,8 @@ export function RouteFields({ form, log }: { form: DraftForm; log: Log }): React
   const from = useField(form.control, 'fromAirportId');
   const to = useField(form.control, 'toAirportId');
   const visits = visitsOf(log.flown);
+  // On a phone the keyboard would cover the suggestions.
+  const hasKeys = useIsWideBrowser();
 
   useEffect(() => {
     const timer = setTimeout(prepareAirportSearch, PREPARE_AFTER_MS);
@@ -35,7 +38,7 @@ export function RouteFields({ form, log }: { form: DraftForm; log: Log }): React
 
   return (
     <FieldGroup title="Route" detail="The date is the one at the departure airport.">
-      <DateField label="Date" rough {...date} />
+      <DateField label="Date" rough past {...date} />
       <AirportField
         label="From"
         {...from}
@@ -43,6 +46,7 @@ export function RouteFields({ form, log }: { form: DraftForm; log: Log }): React
         visits={visits}
         likely={from.value ? [] : likelyAirports(log, to.value)}
         offered
+        autoFocus={hasKeys}
       />
       <AirportField
         label="To"
@@ -51,6 +55,7 @@ export function RouteFields({ form, log }: { form: DraftForm; log: Log }): React
         visits={visits}
         likely={to.value ? [] : likelyAirports(log, from.value)}
         offered={from.value !== null}
+        autoFocus={hasKeys && from.value !== null}
       />
     </FieldGroup>
   );

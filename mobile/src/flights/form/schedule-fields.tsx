@@ -107,13 +107,7 @@ export function ScheduleFields({ form, log }: Props): ReactNode {
         )}
       />
       <SideBySide>
-        <TimeField
-          label="Departs"
-          optional
-          placeholder="08:25"
-          {...departs}
-          onChange={(depLocal) => fill(form, { depLocal })}
-        />
+        <TimeField label="Departs" optional placeholder="08:25" {...departs} />
         <TimeField label="Arrives" optional placeholder="11:20" {...arrives} />
       </SideBySide>
       <DurationWarning form={form} today={log.today} />

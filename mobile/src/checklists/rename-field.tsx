@@ -1,0 +1,64 @@
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { Text } from '@/components/text';
+import { attempt } from '@/components/toast';
+import { themedStyles } from '@/theme/theme';
+import { TYPE } from '@/theme/tokens';
+
+type Props = { text: string; onSave: (text: string) => Promise<void>; onClose: () => void };
+
+/** Edits a line in place. It saves on Enter, when the focus leaves, and when its screen is closed. */
+export function RenameField({ text, onSave, onClose }: Props): ReactNode {
+  const styles = useStyles();
+  const [typed, setTyped] = useState(text);
+  const unsaved = useRef(false);
+
+  async function save(): Promise<void> {
+    if (!unsaved.current) return;
+    unsaved.current = false;
+    if (typed.trim() && typed !== text) await onSave(typed);
+  }
+
+  // A name that is refused stays in the field.
+  const finish = (): Promise<void> => attempt(() => save().then(onClose));
+  const saveOnLeaving = useEffectEvent(() => void attempt(save));
+  useEffect(() => () => saveOnLeaving(), []);
+
+  return (
+    <View style={styles.box}>
+      {/* Gives the field its height, since a browser's doesn't grow with its text. */}
+      <Text aria-hidden style={[styles.padded, styles.unseen]}>
+        {typed}{' '}
+      </Text>
+      <TextInput
+        aria-label="Item"
+        autoFocus
+        multiline
+        blurOnSubmit
+        scrollEnabled={false}
+        returnKeyType="done"
+        value={typed}
+        onChangeText={(next) => {
+          unsaved.current = true;
+          setTyped(next.replace(/\s*\n\s*/g, ' '));
+        }}
+        onSubmitEditing={finish}
+        onBlur={finish}
+        onKeyPress={({ nativeEvent }) => {
+          if (nativeEvent.key !== 'Escape') return;
+          unsaved.current = false;
+          onClose();
+        }}
+        style={[StyleSheet.absoluteFill, styles.padded, styles.input]}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  box: { flex: 1, minWidth: 0, borderRadius: 8, backgroundColor: colours.primaryTint },
+  padded: { paddingHorizontal: 4, paddingTop: 10.5, paddingBottom: 10.5 },
+  unseen: { opacity: 0 },
+  input: { ...TYPE.body, color: colours.text, fontVariant: ['tabular-nums'], overflow: 'hidden' },
+}));

@@ -1,0 +1,2 @@
+/** Called in place of the move. `carryOn` makes it after all. */
+export type OnBack = (carryOn: () => void) => void;
