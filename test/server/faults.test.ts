@@ -23,7 +23,7 @@ import {
 } from '../support/stored-files.ts';
 import { codeFor, newEmail, signIn } from '../support/travellers.ts';
 
-const server = await startProductionServer({}, fromSource());
+const server = await startProductionServer({ SHARED_WRITES_PER_IP_MINUTE: '3' }, fromSource());
 const db = openDatabase(server.database.url);
 afterAll(() => db.end().then(server.stop));
 
@@ -176,6 +176,14 @@ test('two processes on one database and folder serve the same people, and share 
   for (let turn = 0; turn < 5; turn += 1)
     await either(turn).call('POST', '/auth/login', { challengeId, code: '00000000' });
   expect((await here.call('POST', '/auth/login', { challengeId, code: codeFor(server, email) })).status).toBe(400);
+
+  const [list] = await here.save('checklists', { name: 'Packing' });
+  const { token } = await (await here.call('POST', `/checklists/${list.id}/share`)).json();
+  const adds = [0, 1, 2, 3, 4, 5].map((turn) =>
+    either(turn).call('POST', `/s/${token}/items`, { id: crypto.randomUUID(), text: 'Socks' }),
+  );
+  expect((await Promise.all(adds)).map(({ status }) => status).sort()).toEqual([200, 200, 200, 429, 429, 429]);
+  expect((await (await there.call('GET', `/s/${token}/items`)).json()).items).toHaveLength(3);
 
   await there.call('POST', '/auth/logout');
   expect((await here.call('GET', '/sync')).status).toBe(401);

@@ -121,6 +121,24 @@ test('too long an item, and the 501st, are refused by name', async () => {
   expect(await add('One more')).toBe('A checklist holds up to 500 items.');
 });
 
+test('an IPv6 network counts as one visitor, and polls are not counted in the database', async () => {
+  const limits = limitsSchema.parse({ SHARED_READS_PER_IP_MINUTE: 1, SHARED_WRITES_PER_IP_MINUTE: 1 });
+  const strict = await startAppServer({ limits });
+  onTestFinished(strict.stop);
+  const { item, token } = await sharedList(strict);
+  async function statusesOf(method, url) {
+    const statuses = [];
+    for (const remoteAddress of ['2001:db8:0:1::1', '2001:db8:0:1::2', '2001:db8:0:2::1'])
+      statuses.push((await strict.app.inject({ method, url, remoteAddress })).statusCode);
+    return statuses;
+  }
+  const counters = async () => (await strict.db.query('select * from counters order by key')).rows;
+  const before = await counters();
+  expect(await statusesOf('GET', `/s/${token}/items`)).toEqual([200, 429, 200]);
+  expect(await counters()).toEqual(before);
+  expect(await statusesOf('DELETE', `/s/${token}/items/${item.id}`)).toEqual([204, 429, 204]);
+});
+
 test('reads and writes from one address are limited apart', async () => {
   const strict = await startAppServer({
     limits: limitsSchema.parse({ SHARED_READS_PER_IP_MINUTE: 2, SHARED_WRITES_PER_IP_MINUTE: 1 }),

@@ -3,7 +3,7 @@ import { randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
 import { CODE_DIGITS, CODE_RESEND_SECONDS, RefusedError } from '@godwit/core/records';
 
 import { firstRow, transaction } from '../db/pool.ts';
-import { unavailable } from '../http/errors.ts';
+import { rateLimited, unavailable } from '../http/errors.ts';
 import type { Mail } from '../mail/mailer.ts';
 import type { Services } from '../services.ts';
 import { type Allowance, refund, spend } from './counters.ts';
@@ -32,10 +32,8 @@ async function storeCode({ db, keyring }: Services, id: string, email: string, c
       [id, email, keyring.keyedHash('code', id, code), CODE_MINUTES, CODE_RESEND_SECONDS],
     );
   });
-  if (!stored) {
-    const message = `We’ve just sent you a code. Wait ${CODE_RESEND_SECONDS} seconds before asking for another.`;
-    throw new RefusedError({ code: 'rate_limited', message }, 429);
-  }
+  if (!stored)
+    throw rateLimited(`We’ve just sent you a code. Wait ${CODE_RESEND_SECONDS} seconds before asking for another.`);
 }
 
 /** Mails a code and gives its challenge id. Nothing here depends on whether the address has an account. */

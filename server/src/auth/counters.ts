@@ -1,12 +1,18 @@
 // Limits are counted in PostgreSQL, so they hold across processes and restarts.
-import { RefusedError } from '@godwit/core/records';
+import { normalizeIP } from '@fastify/rate-limit';
 
 import { firstRow } from '../db/pool.ts';
+import { rateLimited } from '../http/errors.ts';
 import type { Services } from '../services.ts';
 
 export type Allowance = { of: string[]; max: number; per: 'minute' | 'hour' | 'day' };
 
 type Counting = Pick<Services, 'db' | 'keyring'>;
+
+/** Whom a request is counted against. One IPv6 connection holds a whole /64 of addresses, so they count as one. */
+export function networkOf({ ip }: { ip: string }): string {
+  return normalizeIP(ip);
+}
 
 /**
  * Counts one use of each allowance in turn, and refuses at the first that is spent.
@@ -24,7 +30,7 @@ export async function spend({ db, keyring }: Counting, allowances: Allowance[], 
        returning 1`,
       [keyring.keyedHash(...of), `1 ${per}`, max],
     );
-    if (!counted) throw new RefusedError({ code: 'rate_limited', message }, 429);
+    if (!counted) throw rateLimited(message);
   }
 }
 

@@ -1,4 +1,3 @@
-import { normalizeIP } from '@fastify/rate-limit';
 import {
   codeRequestSchema,
   loginSchema,
@@ -14,6 +13,7 @@ import { signedOut } from '../http/errors.ts';
 import type { Routes } from '../http/routes.ts';
 import { accountFor, profileOf } from './accounts.ts';
 import { redeemCode, sendCode } from './codes.ts';
+import { networkOf } from './counters.ts';
 import { bearerToken } from './guard.ts';
 import { endSession, IDLE_DAYS, refreshSession, startSession, type Tokens } from './sessions.ts';
 import { accountForIdToken, issueNonce } from './social.ts';
@@ -26,9 +26,6 @@ const response = { 200: signedInSchema };
 
 // Another site can't make a browser send a custom header, so the cookie counts only beside one.
 const wantsCookie = (request: FastifyRequest): boolean => request.headers[SESSION_HEADER] === 'cookie';
-
-// One IPv6 connection holds a whole /64 of addresses, so they count as one.
-const networkOf = (ip: string): string => normalizeIP(ip);
 
 function refreshTokenOf(request: FastifyRequest, body: z.output<typeof refreshBody>): string | undefined {
   return body?.refreshToken ?? (wantsCookie(request) ? request.cookies[COOKIE] : undefined);
@@ -58,14 +55,14 @@ export const authRoutes: Routes = async (app, services) => {
         response: { 200: z.object({ challengeId: z.string() }) },
       },
     },
-    async ({ body, ip }) => ({ challengeId: await sendCode(services, body.email, networkOf(ip)) }),
+    async (request) => ({ challengeId: await sendCode(services, request.body.email, networkOf(request)) }),
   );
 
   app.post(
     '/auth/login',
     { schema: { summary: 'Sign in with a code', body: loginSchema, response } },
-    async ({ body, ip }, reply) => {
-      const email = await redeemCode(services, body.challengeId, body.code, networkOf(ip));
+    async (request, reply) => {
+      const email = await redeemCode(services, request.body.challengeId, request.body.code, networkOf(request));
       return signedIn(reply, await startSession(services, await accountFor(services, email)));
     },
   );
@@ -73,7 +70,7 @@ export const authRoutes: Routes = async (app, services) => {
   app.post(
     '/auth/nonce',
     { schema: { summary: 'Get a nonce for a social sign-in', response: { 200: z.object({ nonce: z.string() }) } } },
-    async ({ ip }) => ({ nonce: await issueNonce(services, networkOf(ip)) }),
+    async (request) => ({ nonce: await issueNonce(services, networkOf(request)) }),
   );
 
   app.post(

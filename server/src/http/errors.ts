@@ -15,6 +15,10 @@ export function malformed(message: string): RefusedError {
   return new RefusedError({ code: 'bad_request', message });
 }
 
+export function rateLimited(message: string): RefusedError {
+  return new RefusedError({ code: 'rate_limited', message }, 429);
+}
+
 /** Something that the server relies on has failed. `cause` is logged, and never sent. */
 export function unavailable(code: string, message: string, cause: unknown): RefusedError {
   return Object.assign(new RefusedError({ code, message }, 503), { cause });
