@@ -1,5 +1,6 @@
 import { airlineNameOf } from '@godwit/core/flights';
 import { airportById } from '@godwit/core/reference';
+import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 
 import { logText, outline, readLog, readText } from '../support/flight-logs.ts';
@@ -112,6 +113,55 @@ test('OpenFlights: bare commas and quotes, short rows, and no arrival time', asy
   ]);
   expect(airportById(log.flights[4].fromAirportId).name).toContain('Kai Tak');
   expect(log.problems).toMatchObject([{ line: 5, airports: ['Priv'] }]);
+});
+
+describe('OpenFlights, saved again by a spreadsheet', () => {
+  const HEADINGS = logText('openflights.csv').split('\n')[0].trim().split(',');
+  const START = ['2012-10-17', 'AMS', 'CUR', '735'];
+  const MIDDLE = ['4868', '09:50', '12C', 'A', 'C', 'L'];
+  const IDS = ['580', '2897', '3090', '3'];
+  const row = (airline, ...rest) => [...START, ...airline, ...MIDDLE, ...rest, ...IDS];
+  const padded = (cells) => Array.from({ length: 23 }, (_, at) => cells[at] ?? '');
+  const COMBI = { aircraft: 'Boeing 747-400, Combi', registration: 'PH-BFV', seat: '12C', durationMin: 590 };
+
+  describe.each([
+    ['commas', (rows) => Papa.unparse(rows)],
+    ['semicolons, every row as wide as the widest', (rows) => Papa.unparse(rows.map(padded), { delimiter: ';' })],
+    ['every cell quoted', (rows) => Papa.unparse(rows, { quotes: true })],
+    ['an empty first column', (rows) => Papa.unparse(rows.map((cells) => ['', ...cells]))],
+  ])('with %s', (_, save) => {
+    const read = async (cells) => (await readText(save([HEADINGS, cells]))).rows[0];
+
+    test.each(['Late, but smooth', 'She said "thanks"', ''])(
+      'bare commas are mended beside the note “%s”',
+      async (note) => {
+        const cells = row(['Frontier Flying', ' Inc.'], 'Boeing 747-400', ' Combi', 'PH-BFV', '7', note);
+        const flight = { ...COMBI, airlineName: 'Frontier Flying, Inc.', notes: note || null };
+        expect(await read(cells)).toMatchObject({ flight, remarks: [] });
+      },
+    );
+
+    test.each([
+      [['They said welcome home"', ' twice"'], 'They said welcome home", twice'],
+      [['He said hi" to me"'], 'He said hi" to me'],
+    ])('a note that lost a quote is put together, and the preview says why', async (pieces, notes) => {
+      expect(await read(row(['KLM'], 'Boeing 747-400', ' Combi', 'PH-BFV', '', ...pieces))).toMatchObject({
+        flight: { ...COMBI, notes },
+        remarks: [expect.stringContaining('didn’t escape this note’s quotes')],
+      });
+    });
+  });
+
+  test('with a column removed, a shifted row is left out with the cause', async () => {
+    const rows = [
+      HEADINGS,
+      row(['KLM'], 'Boeing 747-400', ' Combi', 'PH-BFV', '', 'Late'),
+      row(['KLM'], 'MD-11', '', '', ''),
+    ];
+    const { flights, problems } = await readText(Papa.unparse(rows.map((cells) => cells.toSpliced(3, 1))));
+    expect(flights).toMatchObject([{ aircraft: 'MD-11' }]);
+    expect(problems).toMatchObject([{ line: 2, message: expect.stringContaining('wrong columns') }]);
+  });
 });
 
 test('JetLovers: J is a private flight, not business class', async () => {

@@ -100,6 +100,54 @@ describe('dates', () => {
     ]);
   });
 
+  describe.each(['de', 'fr', 'es', 'it', 'pt', 'nl', 'sv', 'da', 'nb', 'fi', 'pl', 'cs', 'hr', 'hu', 'tr', 'el', 'ru'])(
+    'in the language %s',
+    (language) => {
+      const dates = Array.from({ length: 12 }, (_, month) => new Date(Date.UTC(2023, month, 14 + month)));
+      test.each(['long', 'full'])('every month of a %s date is read', async (dateStyle) => {
+        const rows = dates.map(
+          (date) => `${date.toLocaleDateString(language, { dateStyle, timeZone: 'UTC' })};LHR;JFK`,
+        );
+        const { flights } = await sheet('Date;From;To', ...rows);
+        expect(flights.map(({ date }) => date)).toEqual(dates.map((date) => date.toISOString().slice(0, 10)));
+      });
+    },
+  );
+
+  test.each([
+    ['14-Mrz-23', '2023-03-14', null],
+    ['14. MÄRZ 2023 um 08:25', '2023-03-14', null],
+    ['1er août 2023', '2023-08-01', null],
+    ['14 juil. 2023', '2023-07-14', null],
+    ['mar, 12 dic 2023', '2023-12-12', null],
+    ['12 октября 2023', '2023-10-12', null],
+    ['sáb, 14/10/2023', '2023-10-14', null],
+    ['2023年10月12日', '2023-10-12', null],
+    ['Okt-23', '2023-10-01', 'month'],
+    ['май 2023', '2023-05-01', 'month'],
+  ])('“%s” is %s', async (written, date, datePrecision) => {
+    expect((await sheet('Date;From;To', `${written};LHR;JFK`)).flights).toMatchObject([{ date, datePrecision }]);
+  });
+
+  test('a name that is two months is settled by the file’s other dates, or else left out with both', async () => {
+    const read = (...days) => sheet('Date,From,To', ...days.map((day) => `${day} 2023,LHR,JFK`));
+    expect((await read('12 listopada', '3 stycznia')).flights[0].date).toBe('2023-11-12');
+    expect((await read('12 listopada', '3 siječnja')).flights[0].date).toBe('2023-10-12');
+    expect((await read('12 listopada')).problems[0].message).toContain('could be 12 Nov 2023 or 12 Oct 2023');
+    expect((await read('12 jui')).problems[0].message).toContain('could be 12 Jun 2023 or 12 Jul 2023');
+  });
+
+  test.each([
+    'Mai oder Juni 2020',
+    'Mar or Apr 2020',
+    'vorher 12 Mai 2020',
+    '12 Oktober',
+    '12 лето 2020',
+    '12 אוקטובר 2020',
+  ])('“%s” is not guessed at', async (date) => {
+    expect(await sheet('Date,From,To', `${date},LHR,JFK`)).toMatchObject({ flights: [], problems: [{ line: 2 }] });
+  });
+
   test('a file that has both orders is asked about too', async () => {
     const { dateQuestion, flights } = await sheet(
       'Date,From,To',
@@ -155,6 +203,16 @@ describe('airports', () => {
     ['Glider field (LHR/KXYZ)', 'GB'],
   ])('“%s” is not taken for an airport in %s', async (text, country) => {
     expect((await departures(`2023,${text}`)).map((airport) => airport.country)).not.toContain(country);
+  });
+
+  test('NAN is Nadi, and NaN is nothing', async () => {
+    const rows = ['NAN,AKL', 'syd,nan', 'NaN,AKL', 'SYD,nan'].map((route) => `2023-06-14,${route}`);
+    const { flights, problems } = await sheet('Date,From,To', ...rows);
+    expect(flights.map(outline)).toEqual(['2023-06-14 NAN AKL - - -', '2023-06-14 SYD NAN - - -']);
+    expect(problems.map(({ message }) => message)).toEqual([
+      'There’s no departure airport.',
+      'There’s no arrival airport.',
+    ]);
   });
 
   test('an unknown airport is picked once for all of its rows', async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { HOUR_MS } from '@godwit/core/calendar';
 import { retryDelay } from '@godwit/core/sync';
@@ -30,6 +31,19 @@ async function refuseTrip() {
   await phone.edit('stops', stop);
   await phone.edit('flights', flight('2026-05-09 LHR HND', { tripId: trip.id }));
 }
+
+test('a save that pauses between its edits still keeps all of them or none, and holds back the next', async () => {
+  async function slowly(edits, check) {
+    const changes = [];
+    for (const edit of edits) changes.push(await sleep(1).then(() => check(edit)));
+    return changes;
+  }
+  const edits = ['JFK', 'SFO'].map((to) => ({ entity: 'flights', record: flight(`2026-01-12 LHR ${to}`) }));
+  await expect(phone.save([...edits, { entity: 'trips', record: { id: trip.id } }], slowly)).rejects.toThrow('called');
+  expect(phone.queue()).toEqual([]);
+  await Promise.all([phone.save(edits, slowly), phone.edit('flights', { id: edits[1].record.id, seat: '1A' })]);
+  expect(phone.list('flights')).toMatchObject([{ seat: null }, { seat: '1A' }]);
+});
 
 test('stamps follow the server’s clock, and always pass the version that was edited', async () => {
   const slow = await openDevice(ada, { skew: -HOUR_MS });

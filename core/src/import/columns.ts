@@ -20,6 +20,7 @@ export const COLUMN_LABELS = {
   notes: 'Notes',
 } as const;
 export type ColumnField = keyof typeof COLUMN_LABELS;
+export const COLUMN_FIELDS = Object.keys(COLUMN_LABELS) as ColumnField[];
 
 /** The place of each field's column, from 0. */
 export type Columns = Partial<Record<ColumnField, number>>;
@@ -72,7 +73,7 @@ export function matchColumns(headings: readonly string[]): Columns {
   const spellings = [headings.map(headingKey), headings.map((heading) => headingKey(heading.split(/[([]/)[0]))];
   const columns: Columns = {};
   const taken = new Set([-1]);
-  for (const field of Object.keys(HEADINGS) as ColumnField[]) {
+  for (const field of COLUMN_FIELDS) {
     const place = HEADINGS[field]
       .flatMap((name) => spellings.map((keys) => keys.findIndex((key, at) => key === name && !taken.has(at))))
       .find((found) => !taken.has(found));

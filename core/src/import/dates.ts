@@ -1,20 +1,25 @@
 // Dates and times as files spell them. Whether day or month comes first is settled once for the whole file.
 import { addDays, DAY_MS, MINUTE_MS, readTypedDate, readTypedTime, type RoughDate } from '../calendar/index.ts';
 import { formatDate } from '../format/index.ts';
+import { hasWords, monthTranslatorFor } from './months.ts';
 
-const NUMERIC = /^(?:[a-z]+\.?,? )?(\d\d?) ?([-/. ]) ?(\d\d?) ?\2 ?(\d{4}|\d\d)\.?$/i;
+const NUMERIC = /^(?:[a-z\u00c0-\u04ff]+\.?,? )?(\d\d?) ?([-/. ]) ?(\d\d?) ?\2 ?(\d{4}|\d\d)\.?$/i;
 const CLOCK =
   /(?:^|[T ])(\d\d?:\d\d)(?::\d\d(?:[.,]\d+)?)?( ?[ap]\.?m\.?)?(?: ?(Z|UTC|GMT|[+-]\d\d:?\d\d|[+-][01]\d))?$/i;
 const NEXT_DAY_MARK = /(:\d\d(?: ?[ap]m)?) ?\(?[+−-] ?[12]\)?$/i;
 // Spreadsheets count days from here, and show the count when a cell loses its format.
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 const DAYS_AND_FRACTION = /^(0|\d{5})[.,](\d+)$/;
+// The English reader passes over these letters, and would take "12 октября 2026" for December. It may pass over 年 and 月.
+const FOREIGN_LETTER = /[\u00c0-\u1fff]/;
 const LONGEST_MOMENT = 60;
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 /** A date from the file that could be read both ways, with what each way gives. */
 export type DateQuestion = { written: string } & Record<DateOrder, string>;
-export type DateReader = { read: (day: string) => RoughDate | DateQuestion | undefined; question?: DateQuestion };
+/** The dates that a cell could mean. `byOrder` says that knowing whether day or month comes first would settle it. */
+export type Ambiguous = { readings: string[]; byOrder: boolean };
+export type DateReader = { read: (day: string) => RoughDate | Ambiguous | undefined; question?: DateQuestion };
 
 /** A cell split into its date, still as written, its clock time, and its distance from UTC if it gives one. */
 export type Moment = { day: string; time?: string; offset?: string };
@@ -55,10 +60,14 @@ function readPlainDate(day: string, today: string): RoughDate | undefined {
   return hasYear ? readTypedDate(spaced, today) : undefined;
 }
 
+function ambiguous(dates: RoughDate[], byOrder: boolean): Ambiguous {
+  return { readings: dates.map(({ date, precision }) => formatDate(date, precision)), byOrder };
+}
+
 /** `days` are all the dates in a file. One with a part above 12 shows the order of the others that are spelt like it. */
-export function dateReaderFor(days: Iterable<string>, today: string, chosen?: DateOrder): DateReader {
+export function dateReaderFor(days: readonly string[], today: string, chosen?: DateOrder): DateReader {
   const shown = new Set<string>();
-  const numeric = [...days].filter((day) => {
+  const numeric = days.filter((day) => {
     const [, first, separator, second] = NUMERIC.exec(day) ?? [];
     if (Number(first) > 12 !== Number(second) > 12)
       shown.add(separator + (Number(first) > 12 ? 'dayFirst' : 'monthFirst'));
@@ -72,17 +81,25 @@ export function dateReaderFor(days: Iterable<string>, today: string, chosen?: Da
     return dayFirst || separator === '.' ? 'dayFirst' : undefined;
   }
 
+  const inEnglish = monthTranslatorFor(days);
+  function readNamed(written: string): ReturnType<DateReader['read']> {
+    const asWritten = FOREIGN_LETTER.test(written) ? undefined : readPlainDate(written, today);
+    if (asWritten || !hasWords(written)) return asWritten;
+    const found = inEnglish(written).flatMap((day) => readPlainDate(day, today) ?? []);
+    return found.length > 1 ? ambiguous(found, false) : found[0];
+  }
+
   function read(written: string, answer: DateOrder | undefined): ReturnType<DateReader['read']> {
     const [, first, separator, second, year] = NUMERIC.exec(written) ?? [];
-    if (!separator) return readPlainDate(written, today);
+    if (!separator) return readNamed(written);
     const dayFirst = readTypedDate(`${first}/${second}/${year}`, today);
     const monthFirst = readTypedDate(`${second}/${first}/${year}`, today);
     if (!dayFirst || !monthFirst || dayFirst.date === monthFirst.date) return dayFirst ?? monthFirst;
     const order = orderOf(separator) ?? answer;
-    if (order) return { dayFirst, monthFirst }[order];
-    return { written, dayFirst: formatDate(dayFirst.date), monthFirst: formatDate(monthFirst.date) };
+    return order ? { dayFirst, monthFirst }[order] : ambiguous([dayFirst, monthFirst], true);
   }
 
-  const open = numeric.find((day) => 'written' in (read(day, undefined) ?? {}));
-  return { read: (day) => read(day, chosen), question: open ? (read(open, undefined) as DateQuestion) : undefined };
+  const written = numeric.find((day) => 'readings' in (read(day, undefined) ?? {}));
+  const [dayFirst, monthFirst] = written ? (read(written, undefined) as Ambiguous).readings : [];
+  return { read: (day) => read(day, chosen), question: written ? { written, dayFirst, monthFirst } : undefined };
 }

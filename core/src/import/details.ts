@@ -72,6 +72,7 @@ export function notesWith(entry: Entry, doubted: Doubted): { notes: string; rema
   const lines = Object.entries(doubted).map(([field, value]) => `${COLUMN_LABELS[field as ColumnField]}: ${value}`);
   const notes = joinLines(entry.notes, ...lines).replace(/[\0\ud800-\udfff]/gu, '\ufffd');
   const remarks = lines.map((line) => `“${shortened(line)}” is kept in the notes.`);
+  if (entry.remark) remarks.push(entry.remark);
   if (notes.length > LIMITS.notes) remarks.push('The notes are too long, so their end is cut off.');
   return { notes: shortened(notes, LIMITS.notes), remarks };
 }

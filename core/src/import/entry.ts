@@ -22,8 +22,13 @@ type ExtraField = 'trip' | 'tripStart' | 'tripEnd' | 'distance' | 'fromId' | 'to
 export type Cells = Partial<Record<ColumnField | ExtraField, string>> & {
   /** Why the file itself says that this is not one of the traveller's flights. */
   leftOut?: string;
+  /** Something for the person to check in a flight that is imported. */
+  remark?: string;
 };
 export type Entry = Cells & { line: number };
+
+/** A row that Godwit wrote is taken at its word: nothing in it is filled in or second-guessed. */
+export const isOurs = (entry: Entry): boolean => Boolean(entry.fromId);
 
 export const CANCELLED = 'This flight was cancelled.';
 export const NOT_YOURS = 'This is someone else’s flight.';

@@ -8,28 +8,22 @@ import { airlineById } from '../reference/airlines.ts';
 import { type Airport, airportById } from '../reference/airports.ts';
 import { bareFlightNumber, type Carrier, fullFlightNumber } from './airlines.ts';
 import { splitCodes } from './airports.ts';
-import { type DateReader, type Moment, splitMoment, splitTime } from './dates.ts';
+import { type Moment, splitMoment, splitTime } from './dates.ts';
 import { type Doubted, notesWith, readDetails, shortened } from './details.ts';
-import type { Entry } from './entry.ts';
+import { type Entry, isOurs } from './entry.ts';
+import type { Lookups } from './lookups.ts';
 import { MIDNIGHT, possibleMinutes, readDuration, type Route, settleTimes, type Times } from './schedule.ts';
 
 export type ImportedFlight = FlightFields & { distanceKm: number };
 export type ImportedTrip = Pick<Trip, 'name' | 'startDate' | 'endDate'>;
-/** `remarks` say which values went into the notes. */
+/** `remarks` say what to check, such as a value that went into the notes. */
 export type ReadRow = { line: number; flight: ImportedFlight; trip?: ImportedTrip; remarks: string[] };
 /** A row that is left out. `row` is its date and airports as written, and `airports` the ones that weren't recognised. */
 export type Problem = { line: number; message: string; row?: string; airports?: string[] };
 
-export type Lookups = {
-  dates: DateReader;
-  airport: (written: string, date: string) => Airport | undefined;
-  carrier: (written: string, flightNumber: string, date: string) => Carrier;
-};
+const WRITE_A_DATE = 'Write it like 2026-10-12.';
 
 const quoted = (text: string): string => `“${shortened(text)}”`;
-
-/** A row that Godwit wrote is taken at its word: nothing in it is filled in or second-guessed. */
-export const isOurs = (entry: Entry): boolean => Boolean(entry.fromId);
 
 /** An id counts only while the code beside it agrees, so that an export can be corrected in a spreadsheet. */
 function airportOf(entry: Entry, end: 'from' | 'to', date: string, lookups: Lookups): Airport | undefined {
@@ -133,11 +127,11 @@ export function readEntry(entry: Entry, lookups: Lookups): ReadRow | Problem {
   if (entry.leftOut) return problem(entry.leftOut);
 
   const when = lookups.dates.read(day);
-  if (!when) return problem(day ? `${quoted(day)} isn’t a date. Write it like 2026-10-12.` : 'There’s no date.');
-  if ('written' in when)
-    return problem(
-      `${quoted(day)} could be ${when.dayFirst} or ${when.monthFirst}. Choose whether the day or the month comes first.`,
-    );
+  if (!when) return problem(day ? `${quoted(day)} isn’t a date. ${WRITE_A_DATE}` : 'There’s no date.');
+  if ('readings' in when) {
+    const fix = when.byOrder ? 'Choose whether the day or the month comes first.' : WRITE_A_DATE;
+    return problem(`${quoted(day)} could be ${when.readings.join(' or ')}. ${fix}`);
+  }
   if (!ends.every(Boolean)) return problem(`There’s no ${ends[0] ? 'arrival' : 'departure'} airport.`);
 
   const [from, to] = [airportOf(entry, 'from', when.date, lookups), airportOf(entry, 'to', when.date, lookups)];

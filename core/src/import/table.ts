@@ -43,9 +43,9 @@ export function readTable(text: string, chosen: Columns | undefined): Source {
   const fields = Object.entries(columns) as [ColumnField, number][];
 
   function entryOf(row: CsvRow): Entry {
-    const cells = layout.mend?.(row, headings.length) ?? row.cells;
+    const { cells, ...doubts } = layout.mend?.(row, keys) ?? { cells: row.cells };
     const cell = (key: string): string => cells[places.get(key) ?? -1]?.trim() ?? '';
-    const entry: Entry = { line: row.line };
+    const entry: Entry = { line: row.line, ...doubts };
     for (const [field, place] of fields) entry[field] = cells[place]?.trim();
     // Either a column with no heading, or the rest of a last cell that has the separator in it.
     const spilt = cells.slice(headings.length).filter((extra) => extra.trim());

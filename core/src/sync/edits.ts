@@ -26,11 +26,11 @@ function tally(view: View, entity: Entity): Map<string, number> {
   return tallies;
 }
 
-/** Turns edits into whole, checked and stamped records. Throws a RefusedError if any one can't be saved. */
-export function changesFor(view: View, edits: readonly (Edit | Change)[], now: number): Change[] {
+/** Turns one save's edits, in order, into whole, checked and stamped records. Throws a RefusedError for one that can't be saved. */
+export function changeMaker(view: View, now: number): (edit: Edit | Change) => Change {
   const made = new Map<string, AnyRecord>();
   const tallies: Partial<Record<Entity, Map<string, number>>> = {};
-  return edits.map((edit) => {
+  return (edit) => {
     const { entity } = edit;
     const { noun, deleteIsFinal, serverFields } = RULES[entity];
     const before = made.get(nameOf(edit)) ?? view.latest(entity, edit.record.id);
@@ -43,5 +43,5 @@ export function changesFor(view: View, edits: readonly (Edit | Change)[], now: n
     countAgainstLimit(entity, (tallies[entity] ??= tally(view, entity)), before, record);
     made.set(nameOf(edit), record);
     return { entity, record };
-  });
+  };
 }

@@ -6,7 +6,7 @@
  * - Every step is safe to repeat, so a lost reply or a closed app costs only time.
  */
 import { type Change, type Entity, RefusedError } from '../records/index.ts';
-import { changesFor, type Edit } from './edits.ts';
+import { changeMaker, type Edit } from './edits.ts';
 import { type Page, pageSchema, type Result, resultsSchema, type Transport } from './protocol.ts';
 import { discard, enqueue, nextToPush, sendAllAgain, settle } from './queue.ts';
 import {
@@ -37,9 +37,12 @@ export type EngineParts = {
   exclusive: Turns;
 };
 
+/** Maps edits in order, and may pause between them. */
+export type Pace = <T, R>(edits: readonly T[], check: (edit: T) => R) => R[] | Promise<R[]>;
+
 export type Engine = View & {
-  /** Saves all of the edits or none. Throws a RefusedError for one that breaks a rule. */
-  save: (edits: readonly (Edit | Change)[]) => Promise<void>;
+  /** Saves all of the edits or none. Throws a RefusedError for one that breaks a rule. A long save can be given a `pace`. */
+  save: (edits: readonly (Edit | Change)[], pace?: Pace) => Promise<void>;
   /** Gives up a record's unsent changes. */
   discard: (entity: Entity, id: string) => Promise<void>;
   /** Pushes, then pulls. Throws when the server can't be reached. */
@@ -70,9 +73,9 @@ export async function openEngine({
   }
 
   // The batch is planned in its turn, so that it builds on every write before it.
-  const write = (plan: () => Batch): Promise<void> =>
+  const write = (plan: () => Batch | Promise<Batch>): Promise<void> =>
     inTurn(async () => {
-      const batch = plan();
+      const batch = await plan();
       await store.commit(batch);
       absorb(batch);
     });
@@ -136,9 +139,9 @@ export async function openEngine({
     progress: () => progress,
     sync,
     discard: (entity, id) => write(() => discard(queue.get(), rows.get(), entity, id)),
-    save: (edits) =>
-      write(() => {
-        const changes = changesFor(view, edits, now() + (progress.clockOffset ?? 0));
+    save: (edits, pace = (all, check) => all.map(check)) =>
+      write(async () => {
+        const changes = await pace(edits, changeMaker(view, now() + (progress.clockOffset ?? 0)));
         const edited = new Set(changes.map(nameOf));
         const mended = queue.get().filter((entry) => entry.refusal && edited.has(nameOf(entry)));
         return { queued: enqueue(changes, queue.get(), now(), writer), dequeued: mended.map(({ key }) => key) };

@@ -1,5 +1,5 @@
 import { joinDetails } from '@godwit/core/format';
-import { COLUMN_LABELS, type ColumnField, type Columns, type TableLayout, withColumn } from '@godwit/core/import';
+import { COLUMN_FIELDS, COLUMN_LABELS, type Columns, type TableLayout, withColumn } from '@godwit/core/import';
 import { type ReactNode, useState } from 'react';
 
 import { RowGroup } from '@/components/card';
@@ -9,7 +9,6 @@ import { showMenu } from '@/components/menu';
 import { Notice } from '@/components/notice';
 import { Tag } from '@/components/tag';
 
-const FIELDS = Object.keys(COLUMN_LABELS) as ColumnField[];
 const UNUSED = 'Not imported';
 
 /** A spreadsheet's columns, each with what it is read as. It starts open when it needs the person's help. */
@@ -26,7 +25,7 @@ export function ColumnMatcher({
     .map((heading, place) => ({
       place,
       name: heading || `Column ${place + 1}`,
-      field: FIELDS.find((field) => columns[field] === place),
+      field: COLUMN_FIELDS.find((field) => columns[field] === place),
     }))
     .filter(({ place }) => headings[place] || samples[place]);
   const unused = found.filter(({ field }) => !field).map(({ name }) => name);
@@ -35,7 +34,7 @@ export function ColumnMatcher({
     showMenu({
       title: `What does “${name}” hold?`,
       detail: samples[place] && `For example, ${samples[place]}`,
-      actions: [undefined, ...FIELDS].map((field) => ({
+      actions: [undefined, ...COLUMN_FIELDS].map((field) => ({
         label: field ? COLUMN_LABELS[field] : UNUSED,
         selected: field === current,
         onPress: () => onChange(withColumn(columns, place, field)),

@@ -1,7 +1,7 @@
 import { formatCount } from '@godwit/core/format';
 import { type Answers, planImport } from '@godwit/core/import';
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,7 +9,6 @@ import { ActionBar } from '@/components/action-bar';
 import { Button } from '@/components/button';
 import { goBack, InnerHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
-import { ProgressBar } from '@/components/progress-bar';
 import { columnStyle, Screen } from '@/components/screen';
 import { Column } from '@/components/stack';
 import { useAction } from '@/components/use-action';
@@ -18,6 +17,7 @@ import { useRecords } from '@/data/records';
 import { useIsFirstPullPending } from '@/data/syncing';
 
 import { ColumnMatcher } from './column-matcher';
+import { ImportProgress } from './import-progress';
 import { ImportQuestions } from './import-questions';
 import { ImportSummary } from './import-summary';
 import { saveImport } from './last-import';
@@ -38,9 +38,13 @@ export function ImportPreview({ reading, progress, onAnswer, onChoose }: Props):
   // Until the log has arrived on this device, its flights would look new.
   const waitsForLog = useIsFirstPullPending();
   const [wanted, setWanted] = useState<readonly number[]>([]);
+  const [saved, setSaved] = useState(0);
+  const navigation = useNavigation();
   const { run, busy, error } = useAction(async (rows: Reading['log']['rows']) => {
-    await saveImport(data, file.name, rows);
-    router.dismissTo('/');
+    setSaved(0);
+    await saveImport(data, file.name, rows, setSaved);
+    // A long save carries on if the person leaves, and must not pull them back.
+    if (navigation.isFocused()) router.dismissTo('/');
   });
 
   // The comparison stands still while saving, or the file would be matched against itself.
@@ -59,7 +63,8 @@ export function ImportPreview({ reading, progress, onAnswer, onChoose }: Props):
   );
   const footer = !isOpen && (
     <ActionBar error={error}>
-      {progress !== undefined && <ProgressBar share={progress} label="Reading the file" />}
+      {progress !== undefined && <ImportProgress step="Reading the file" share={progress} />}
+      {busy && saved > 0 && <ImportProgress step="Saving your flights" share={saved} />}
       <Button
         label={chosen.length > 0 ? `Import ${formatCount(chosen.length, 'flight')}` : 'Nothing new to import'}
         disabled={chosen.length === 0 || progress !== undefined}

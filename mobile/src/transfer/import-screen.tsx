@@ -8,13 +8,13 @@ import { EmptyState } from '@/components/empty-state';
 import { goBack, InnerHeader } from '@/components/header';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
-import { ProgressBar } from '@/components/progress-bar';
 import { askToConfirm } from '@/components/questions';
 import { Screen } from '@/components/screen';
 import { attempt } from '@/components/toast';
 import { useData } from '@/data/context';
 
 import { ImportPreview } from './import-preview';
+import { ImportProgress } from './import-progress';
 import { undoImport, useLastImport } from './last-import';
 import { useReading } from './use-reading';
 
@@ -74,7 +74,7 @@ export function ImportScreen(): ReactNode {
         footnote="The file is read on this device. Booking references stay out."
       >
         {error !== undefined && <Notice message={error} />}
-        {progress !== undefined && <ProgressBar share={progress} label="Reading the file" />}
+        {progress !== undefined && <ImportProgress step="Reading the file" share={progress} />}
         <Button label="Choose file" busy={progress !== undefined} onPress={choose} />
       </EmptyState>
       <LastImport />

@@ -1,5 +1,5 @@
 import { formatCount } from '@godwit/core/format';
-import { editsToImport, type ReadRow, stillImported } from '@godwit/core/import';
+import { editsToImport, mapInStretches, type ReadRow, stillImported } from '@godwit/core/import';
 import type { Edit } from '@godwit/core/sync';
 import { create } from 'zustand';
 
@@ -12,16 +12,30 @@ type LastImport = { userId: string; fileName: string; flights: number; saved: Ed
 /** The latest import can be undone until the app is closed. */
 export const useLastImport = create<{ last?: LastImport }>(() => ({}));
 
-export async function undoImport({ engine, saveAll }: Data, { saved }: LastImport): Promise<void> {
-  await saveAll(stillImported(saved, engine).map(({ entity, record }) => deletion(entity, record.id)));
+type OnProgress = (share: number) => void;
+
+/** Checking thousands of flights takes seconds, so it is done between frames. They are still saved all or none. */
+async function saveInStretches({ engine, syncSoon }: Data, edits: Edit[], onProgress?: OnProgress): Promise<void> {
+  await engine.save(edits, (all, check) => mapInStretches(all, check, (done) => onProgress?.(done / all.length)));
+  syncSoon();
+}
+
+export async function undoImport(data: Data, { saved }: LastImport): Promise<void> {
+  showToast('Undoing the import…');
+  const deletions = stillImported(saved, data.engine).map(({ entity, record }) => deletion(entity, record.id));
+  await saveInStretches(data, deletions);
   useLastImport.setState({ last: undefined });
   showToast('Import undone');
 }
 
-/** Saves all of the rows or none. */
-export async function saveImport(data: Data, fileName: string, rows: readonly ReadRow[]): Promise<void> {
+export async function saveImport(
+  data: Data,
+  fileName: string,
+  rows: readonly ReadRow[],
+  onProgress: OnProgress,
+): Promise<void> {
   const saved = editsToImport(rows, data.engine.list('trips'), newId);
-  await data.saveAll(saved);
+  await saveInStretches(data, saved, onProgress);
   const last = { userId: data.userId, fileName, flights: rows.length, saved };
   useLastImport.setState({ last });
   showToast(`Imported ${formatCount(rows.length, 'flight')}`, { label: 'Undo', onPress: () => undoImport(data, last) });

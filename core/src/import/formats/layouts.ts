@@ -4,19 +4,17 @@ import { aircraftByCode } from '../../reference/aircraft.ts';
 import { type ColumnField, headingKey } from '../columns.ts';
 import type { CsvRow } from '../csv.ts';
 import { type Cells, decoded, type Format, joinLines, NOT_YOURS, timesFrom, unreadable } from '../entry.ts';
-import { mendOpenFlightsRow } from './openflights-row.ts';
+import { type Mended, mendOpenFlightsRow } from './openflights-row.ts';
 
 type Layout = {
   format: Format;
   /** Gives the cells of a row that its app wrote wrongly. */
-  mend?: (row: CsvRow, width: number) => string[] | undefined;
+  mend?: (row: CsvRow, headings: readonly string[]) => Mended;
   /** What to change in the cells that were matched by name. Headings are spelt as `headingKey` gives them. */
   read: (matched: Cells, cell: (heading: string) => string, headingOf: (field: ColumnField) => string) => Cells;
 };
-type AppLayout = Layout & {
-  /** Headings that mark the app, and how many a file must still have. */ marks: string[];
-  least: number;
-};
+/** `marks` are headings that mark the app, and `least` how many of them a file must still have. */
+type AppLayout = Layout & { marks: string[]; least: number };
 
 const SEAT_LETTERS = { W: 'window', M: 'middle', A: 'aisle' };
 const REASON_LETTERS = { B: 'work', L: 'leisure', C: 'crew', O: 'other' };
