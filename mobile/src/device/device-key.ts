@@ -17,8 +17,12 @@ export async function openDeviceKey(userId: string): Promise<DeviceKey> {
   return {
     isNew: !stored,
     seal: async (place, plain) => (await (await aesEncryptAsync(plain, key, boundTo(place))).combined()) as Bytes,
-    unseal: async (place, sealed) =>
-      (await aesDecryptAsync(AESSealedData.fromCombined(sealed), key, boundTo(place))) as Bytes,
+    async unseal(place, sealed) {
+      const box = AESSealedData.fromCombined(sealed);
+      const plain = (await aesDecryptAsync(box, key, boundTo(place))) as Bytes;
+      // Older Androids ask for room for the tag too, and the library hands that back as zeros.
+      return plain.subarray(0, sealed.length - box.ivSize - box.tagSize);
+    },
     destroy: () => writeSecret(name, undefined),
   };
 }

@@ -1,6 +1,8 @@
 // As much of expo-crypto as the app uses, on Node's own AES-GCM.
 import { randomBytes } from 'node:crypto';
 
+import { Platform } from 'react-native';
+
 import { seal, unseal } from '../../../server/src/crypto/seal.ts';
 
 export { getRandomValues, randomUUID } from 'node:crypto';
@@ -12,10 +14,15 @@ export const AESEncryptionKey = {
   import: async (text, encoding) => keyOf(Buffer.from(text, encoding)),
 };
 
-export const AESSealedData = { fromCombined: (bytes) => ({ combined: async () => new Uint8Array(bytes) }) };
+export const AESSealedData = {
+  fromCombined: (bytes) => ({ ivSize: 12, tagSize: 16, combined: async () => new Uint8Array(bytes) }),
+};
 
 export const aesEncryptAsync = async (plain, key, { additionalData }) =>
   AESSealedData.fromCombined(seal(key.bytes, additionalData, plain));
 
-export const aesDecryptAsync = async (sealed, key, { additionalData }) =>
-  new Uint8Array(unseal(key.bytes, additionalData, await sealed.combined()));
+/** As on an older Android, where the result ends in a zero for each byte of the tag. */
+export async function aesDecryptAsync(sealed, key, { additionalData }) {
+  const plain = unseal(key.bytes, additionalData, await sealed.combined());
+  return new Uint8Array(Buffer.concat([plain, Buffer.alloc(Platform.OS === 'android' ? sealed.tagSize : 0)]));
+}
