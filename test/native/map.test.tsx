@@ -1,7 +1,10 @@
+import { addDays, localDate } from '@godwit/core/calendar';
 import { NATIVE_BUDGET } from '@godwit/core/map';
 import Constants from 'expo-constants';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { PixelRatio, Platform } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import MapView from 'react-native-maps';
 import { Circle } from 'react-native-svg';
 
 import { flight } from '../support/flights.ts';
@@ -34,6 +37,17 @@ test('Google’s map gets one geodesic arc for each route, and a tap near one li
   expect(screen.getAllByTestId('arc')).toHaveLength(1);
   fireEvent.press(screen.getByLabelText('LIS'));
   expect(await screen.findByText('First visit 1 May 2024')).toBeOnTheScreen();
+});
+
+test('a booked route’s dashes are in each phone’s own unit, and stay few however far in the map is', async () => {
+  await openMap({ keyed: true, network: ONLINE, log: [flight(`${addDays(localDate(), 30)} LHR JFK`)] });
+  const period = () => screen.getByTestId('arc').props.lineDashPattern.reduce((dash, gap) => dash + gap);
+  const whole = period();
+  const { instance: map } = screen.UNSAFE_getByType(MapView);
+  await act(async () => map.animateCamera({ ...map.camera, zoom: 16 }));
+  const dashes = [whole, period()].map((metres) => Math.round(5_540_000 / metres));
+  if (Platform.OS === 'ios') expect([dashes[0] > 10 && dashes[0] < 100, dashes[1]]).toEqual([true, 400]);
+  else expect([whole, period()]).toEqual([9 * PixelRatio.get(), 9 * PixelRatio.get()]);
 });
 
 test('a long log makes a bounded number of native objects', async () => {

@@ -64,7 +64,7 @@ export function GoogleMap({
   const shownPins = pins?.(view).slice(0, NATIVE_BUDGET.pins);
   const shown = withinBudget({ ...model, pins: shownPins }, view, selection);
 
-  // Android refuses a duration of zero.
+  // The library takes a duration of zero for none given, and uses half a second.
   const glideTo = (next: MapFrame): void =>
     map.current?.animateCamera(cameraOf(next), { duration: motionMs(still ? 0 : GLIDE_MS) || 1 });
   const refocus = useEffectEvent(() => glideTo(frame(focus, size, 'flat', inset, leastScale)));
@@ -74,6 +74,8 @@ export function GoogleMap({
   useImperativeHandle(ref, () => ({ zoomBy: (ratio) => glideTo({ ...view, scale: view.scale * ratio }) }));
 
   async function rest(byHand: boolean): Promise<void> {
+    // Until it has drawn again on being ready, the library asks for the camera of view −1, and Android crashes.
+    if (!ready) return;
     const camera = await map.current?.getCamera().catch(() => undefined);
     if (!camera) return;
     const centre = { lat: camera.center.latitude, lon: camera.center.longitude };
@@ -105,14 +107,14 @@ export function GoogleMap({
         onMapLoaded={onLoaded}
         onRegionChangeComplete={(_region, { isGesture }) => rest(isGesture === true)}
         onPress={({ nativeEvent: { action, coordinate } }) => {
-          // Android reports a marker's tap to the map as well.
+          // A marker's tap bubbles up to the map as well.
           if (action === 'marker-press') return;
           // Google's own lines must be hit almost exactly, so the nearest arc is found here.
           const at = locator(view)({ lat: coordinate.latitude, lon: coordinate.longitude });
           onSelect?.(at && pick(shown, view, at));
         }}
       >
-        <GoogleLines model={shown} selection={selection} />
+        <GoogleLines model={shown} view={view} selection={selection} />
         <GoogleDots model={shown} view={view} selection={selection} onSelect={onSelect} />
         {shownPins?.map((pin) => (
           <GooglePin key={pin.key} pin={pin} />
