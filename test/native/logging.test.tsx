@@ -1,14 +1,20 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { Camera } from 'expo-camera';
+import { Camera, scanFromURLAsync } from 'expo-camera';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
+
+import { readPixels } from '@/device/barcode-pixels';
+import { readBarcodes } from '@/device/barcode-reader';
 
 import { press, renderApp, settle } from '../support/native/render-app.tsx';
 
 jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn() },
+  scanFromURLAsync: jest.fn(),
   CameraView: jest.requireActual('react-native').View,
 }));
+
+jest.mock('@/device/barcode-pixels', () => ({ readPixels: jest.fn() }));
 
 const PASS = 'M1LOVELACE/ADA        EQX7TZP LHRJFKBA 0117 285J022K0001 100';
 
@@ -48,4 +54,17 @@ test('a refused camera says so, with a way to Settings', async () => {
   expect(screen.getByText(/isn’t allowed to use the camera/)).toBeOnTheScreen();
   await press('Open Settings');
   expect(openSettings).toHaveBeenCalled();
+});
+
+test('a picture’s pixels are read only if the system finds no pass in it, or fails', async () => {
+  const picture = { uri: 'file:///cache/ImagePicker/pass.png', jpeg: new Uint8Array() };
+  readPixels.mockReturnValue([PASS]);
+  scanFromURLAsync.mockResolvedValueOnce([{ data: PASS }]);
+  expect(await readBarcodes(picture)).toEqual([PASS]);
+  expect(readPixels).not.toHaveBeenCalled();
+
+  scanFromURLAsync.mockResolvedValueOnce([{ data: 'https://example.com' }]);
+  expect(await readBarcodes(picture)).toEqual(['https://example.com', PASS]);
+  scanFromURLAsync.mockRejectedValueOnce(new Error('MLKit is not available'));
+  expect(await readBarcodes(picture)).toEqual([PASS]);
 });
