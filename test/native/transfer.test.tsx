@@ -5,8 +5,11 @@ import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import svgModule from 'react-native-svg/lib/commonjs/fabric/NativeSvgViewModule';
 
+import { saveZip } from '@/device/save-zip';
+import { share } from '@/device/share';
+
 import { flight } from '../support/flights.ts';
-import { files } from '../support/native/file-system.ts';
+import { File, files } from '../support/native/file-system.ts';
 import { press, renderApp } from '../support/native/render-app.tsx';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -41,6 +44,19 @@ test('the summary goes to the share sheet as text, and the CSV as a file', async
   expect(sheet).toHaveBeenCalledWith({ message: expect.stringContaining('2 flights · 11,079 km') });
   await press(/Spreadsheet/);
   expect(lastShared()).toMatchObject({ mimeType: 'text/csv', text: expect.stringContaining('2025-10-12,LHR,JFK') });
+});
+
+test('the zip is fetched straight to a file for the share sheet, and is gone at the next launch', async () => {
+  const zip = {
+    url: 'https://godwit.example/account/archive',
+    headers: { authorization: 'Bearer a' },
+    name: 'all.zip',
+  };
+  await saveZip(zip);
+  expect(File.downloadFileAsync.mock.lastCall[2].headers).toEqual(zip.headers);
+  expect(lastShared()).toEqual({ mimeType: 'application/zip', text: `The answer from ${zip.url}` });
+  share.clearCopies();
+  expect(files.has(shareAsync.mock.lastCall[0])).toBe(false);
 });
 
 test('Stats opens the flights behind a figure, and shares its card as a picture', async () => {

@@ -1,19 +1,7 @@
-import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { clearOutgoing, handOver } from './outgoing';
 import type { Sharing } from './share.types';
-
-const APPLE_TYPES: Record<string, string | undefined> = {
-  'application/pdf': 'com.adobe.pdf',
-  'application/zip': 'public.zip-archive',
-  'image/jpeg': 'public.jpeg',
-  'image/png': 'public.png',
-  'text/csv': 'public.comma-separated-values-text',
-  'text/plain': 'public.plain-text',
-};
-
-const copies = (): Directory => new Directory(Paths.cache, 'outgoing');
 
 export const share: Sharing = {
   hasSheet: true,
@@ -23,13 +11,8 @@ export const share: Sharing = {
     return 'shared';
   },
   async file({ name, mime, contents }) {
-    const file = new File(copies(), name.replace(/[\\/:*?"<>|#%]/g, '-'));
-    file.create({ intermediates: true, overwrite: true });
-    file.write(contents);
-    await shareAsync(file.uri, { mimeType: mime, UTI: APPLE_TYPES[mime] });
+    await handOver(name, mime, (file) => file.write(contents));
     return 'shared';
   },
-  clearCopies() {
-    if (copies().exists) copies().delete();
-  },
+  clearCopies: clearOutgoing,
 };

@@ -1,9 +1,16 @@
 // As much of expo-file-system as the app uses, in memory.
+import { Platform } from 'react-native';
+
 export const files = new Map();
 
 export const Paths = { cache: { uri: 'file:///cache' }, document: { uri: 'file:///documents' } };
 
-const uriOf = (parts) => parts.map((part) => part.uri ?? part).join('/');
+/** The library escapes only some characters, and Android then reads the result as a `java.net.URI`. */
+function uriOf([first, ...names]) {
+  const uri = [first.uri ?? first, ...names.map((name) => name.replace(/[% ?#]/g, encodeURIComponent))].join('/');
+  if (Platform.OS === 'android' && /[[\]{}^`| ]/.test(uri)) throw new Error(`Illegal character in path: ${uri}`);
+  return uri;
+}
 
 export class Directory {
   constructor(...parts) {
@@ -22,11 +29,17 @@ export class Directory {
 }
 
 export class File {
+  static downloadFileAsync = jest.fn(async (url, file, { idempotent }) => {
+    if (file.exists && !idempotent) throw new Error(`${file.uri} already exists.`);
+    file.write(`The answer from ${url}`);
+    return file;
+  });
+
   constructor(...parts) {
     this.uri = uriOf(parts);
   }
   get name() {
-    return this.uri.split('/').at(-1);
+    return decodeURIComponent(this.uri.split('/').at(-1));
   }
   get exists() {
     return files.has(this.uri);
@@ -34,7 +47,8 @@ export class File {
   get size() {
     return files.get(this.uri)?.length ?? 0;
   }
-  create() {
+  create({ overwrite } = {}) {
+    if (this.exists && !overwrite) throw new Error(`${this.uri} already exists.`);
     this.write('');
   }
   write(contents) {
