@@ -190,20 +190,30 @@ test('a long PDF draws only the pages near the one in view, and zooms', async ({
   await expect(last).toHaveJSProperty('width', 1122);
 });
 
-for (const [what, make, message] of [
-  ['needs a password', pdfWithPassword, 'This PDF needs a password'],
-  ['is damaged', pdfBytes, 'seems to be damaged'],
-]) {
-  test(`a PDF that ${what} says so, and can still be saved`, async ({ page, start, traveller }) => {
-    const { document, bytes } = await saveDocumentWithFile(traveller, await make());
-    await start(`/documents/${document.id}`);
-    await expect(page.getByRole('alert')).toContainText(message);
-    expect(await downloadedBy(page, () => button(page, 'Download file').click())).toEqual({
-      name: 'Kenya eTA.pdf',
-      bytes,
-    });
+test('a PDF that needs a password opens with the right one, which is not kept', async ({ page, start, traveller }) => {
+  const { document } = await saveDocumentWithFile(traveller, await pdfWithPassword('ADA1815'));
+  await start(`/documents/${document.id}`);
+  await expect(page.getByRole('alert')).toContainText('This PDF needs a password');
+  await button(page, 'Enter password').click();
+  const password = page.getByLabel('The PDF’s password');
+  await password.fill('wrong');
+  await password.press('Enter');
+  await expect(shown(page, 'That didn’t open it. Try again.')).toBeVisible();
+  await password.fill('ADA1815');
+  await button(page, 'Open PDF').click();
+  await expect(pdfPage(page)).toBeVisible();
+  expect(await storedInBrowser(page)).not.toContain('ADA1815');
+});
+
+test('a PDF that is damaged says so, and can still be saved', async ({ page, start, traveller }) => {
+  const { document, bytes } = await saveDocumentWithFile(traveller, await pdfBytes());
+  await start(`/documents/${document.id}`);
+  await expect(page.getByRole('alert')).toContainText('seems to be damaged');
+  expect(await downloadedBy(page, () => button(page, 'Download file').click())).toEqual({
+    name: 'Kenya eTA.pdf',
+    bytes,
   });
-}
+});
 
 test('an upload outlasts a stall, a Wi-Fi page and a 401, holds up no record, and says why it was refused', async ({
   page,

@@ -5,7 +5,8 @@ import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authenticat
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { deleteItemAsync } from 'expo-secure-store';
-import { AppState, Linking, Platform } from 'react-native';
+import { shareAsync } from 'expo-sharing';
+import { AppState, Linking, PixelRatio, Platform } from 'react-native';
 
 import { useSession } from '@/api/session';
 import { openRecordStore } from '@/device/record-store';
@@ -14,6 +15,7 @@ import { files } from '../support/native/file-system.ts';
 import { layOutMaps, press, renderApp, settle } from '../support/native/render-app.tsx';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ requestCameraPermissionsAsync: async () => ({ granted: false }) }));
 
 const VISA = { id: randomUUID(), type: 'visa', title: 'Kenya eTA', reference: 'KE-5520-1187' };
@@ -22,13 +24,16 @@ const PDF = '%PDF-1.7 A RUN OF PLAIN BYTES';
 
 const plainCopies = () => [...files].filter(([, bytes]) => bytes.includes('PLAIN BYTES')).map(([uri]) => uri);
 
+const nativePdf = () => screen.UNSAFE_getAllByType('RNPDFPdfView').at(-1);
+const pdfSays = (message) => act(() => nativePdf().props.onChange({ nativeEvent: { message } }));
+
 beforeEach(() => {
   jest.clearAllMocks();
   files.clear();
 });
 
 async function addInsurance(name, contents) {
-  const uri = `file:///cache/DocumentPicker/${name}`;
+  const uri = `file:///cache/DocumentPicker/${randomUUID()}`;
   files.set(uri, Buffer.from(contents, 'latin1'));
   getDocumentAsync.mockResolvedValueOnce({ assets: [{ name, uri }] });
   await press('Add document');
@@ -95,7 +100,7 @@ test('a document is sealed on the phone, with a plain copy only while it is on s
   expect(plainCopies()).toEqual([]);
 
   await press(/Annual cover/);
-  expect(plainCopies()).toEqual([screen.getByTestId('pdf').props.source]);
+  expect(plainCopies()).toEqual([`file://${nativePdf().props.path}`]);
   await press('Back');
   expect(plainCopies()).toEqual([]);
 });
@@ -119,25 +124,51 @@ test('its file goes up after its record, as a part that the phone’s networking
   expect(sent).toMatchObject([{ entity: 'documents', kind: 'file', type: 'application/pdf', contents: PDF }]);
 });
 
-test('an encrypted PDF is kept from Android’s renderer, and can be shared on both phones', async () => {
+test('a PDF that needs a password asks for it, and then counts its pages', async () => {
+  const REFUSED = 'error|Password required or incorrect password.';
   await renderApp('/documents');
-  await addInsurance('policy.pdf', `${PDF} trailer << /Encrypt 9 0 R >>`);
+  await addInsurance('policy.pdf', PDF);
   await press(/Annual cover/);
-  if (Platform.OS === 'ios') fireEvent(screen.getByTestId('pdf'), 'error');
-  expect(screen.getByText(/needs? a password/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Share file' })).toBeEnabled();
+  pdfSays(REFUSED);
+  await press('Enter password');
+  for (const password of ['wrong', 'ADA1815']) {
+    pdfSays(REFUSED);
+    expect(screen.queryAllByText('That didn’t open it. Try again.')).toHaveLength(password === 'wrong' ? 0 : 1);
+    fireEvent.changeText(screen.getByLabelText('The PDF’s password'), password);
+    await press('Open PDF');
+    expect(nativePdf().props.password).toBe(password);
+  }
+  pdfSays('loadComplete|3|595|842|[]');
+  pdfSays('pageChanged|2|3');
+  expect(screen.getByText('Page 2 of 3')).toBeOnTheScreen();
 });
 
-test('a picture opens full screen without being cached', async () => {
+test('a damaged PDF says so, and is shared whatever is in its name', async () => {
+  await renderApp('/documents');
+  await addInsurance('Policy [copy] 100%.pdf', PDF);
+  await press(/Annual cover/);
+  pdfSays('error|Load pdf failed.');
+  expect(screen.getByText(/seems to be damaged/)).toBeOnTheScreen();
+  await press('Share file');
+  const [uri, { mimeType }] = shareAsync.mock.lastCall;
+  expect([decodeURI(uri), mimeType, String(files.get(uri))]).toEqual([
+    'file:///cache/outgoing/Policy -copy- 100-.pdf',
+    'application/pdf',
+    PDF,
+  ]);
+});
+
+test('a picture opens full screen without being cached, and is decoded at a size that a phone can draw', async () => {
   await renderApp('/documents');
   await addInsurance('card.jpg', '\xff\xd8\xff a picture');
   await press(/Annual cover/);
   await press('Open full screen');
   await layOutMaps();
-  expect(screen.getByLabelText('The document’s picture').props).toMatchObject({
-    cachePolicy: 'none',
-    allowDownscaling: false,
-  });
+  const { cachePolicy, allowDownscaling = true } = screen.getByLabelText('The document’s picture').props;
+  expect([cachePolicy, allowDownscaling]).toEqual(['none', true]);
+  const { height, transform } = screen.getByTestId('zoomed').props.style;
+  expect(height * PixelRatio.get()).toBeCloseTo(4096);
+  expect(height * transform[0].scale).toBeCloseTo(760);
 });
 
 test('a refused camera says so, with a way to Settings', async () => {

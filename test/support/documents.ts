@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { PDFDocument, PDFHexString } from 'pdf-lib';
 
 import { drawPdf } from '../../dev/sample/papers.ts';
@@ -16,12 +18,15 @@ export const PAPER = {
 export const visaPdf = async (pages = 1) =>
   Buffer.from(await drawPdf({ ...PAPER, more: Array.from({ length: pages - 1 }, (_, index) => `Annex ${index + 1}`) }));
 
-/** Its trailer asks for a password, which is as far as a reader without one gets. */
-export async function pdfWithPassword() {
+/** It opens only with this password. The Identity filter leaves its pages as they were, so nothing has to be encrypted. */
+export async function pdfWithPassword(password) {
   const pdf = await PDFDocument.load(await visaPdf());
-  const [O, U] = ['ab', 'cd'].map((byte) => PDFHexString.of(byte.repeat(32)));
+  const filler = (bytes) => 'ab'.repeat(bytes);
+  const hash = createHash('sha256').update(password).update(filler(8), 'hex').digest('hex');
+  const [U, O, UE, OE, Perms] = [hash + filler(16), ...[48, 32, 32, 16].map(filler)].map(PDFHexString.of);
+  const filters = { CF: {}, StmF: 'Identity', StrF: 'Identity' };
   pdf.context.trailerInfo.Encrypt = pdf.context.register(
-    pdf.context.obj({ Filter: 'Standard', V: 1, R: 2, P: -4, O, U }),
+    pdf.context.obj({ Filter: 'Standard', V: 5, R: 5, Length: 256, P: -4, U, O, UE, OE, Perms, ...filters }),
   );
   return Buffer.from(await pdf.save({ useObjectStreams: false }));
 }

@@ -23,14 +23,15 @@ async function drawPage(pdf: PDFDocumentProxy, number: number, width: number): R
   return { canvas, text: items.map((item) => ('str' in item ? item.str : '')).join(' ') };
 }
 
-/** Keeps the PDF open until `signal` aborts. It rejects with a PasswordException for one that needs a password. */
-export async function openPdf(bytes: Uint8Array, signal: AbortSignal): Promise<Pdf> {
+/** Keeps the PDF open until `signal` aborts. It rejects with a PasswordException if the password is missing or wrong. */
+export async function openPdf(bytes: Uint8Array, password: string | undefined, signal: AbortSignal): Promise<Pdf> {
   const { getDocument, GlobalWorkerOptions, VerbosityLevel } = await import('pdfjs-dist/legacy/build/pdf.mjs');
   signal.throwIfAborted();
   GlobalWorkerOptions.workerSrc = '/vendor/pdf.worker.mjs';
   const loading = getDocument({
     // The reader takes the buffer that it is given away to its worker.
     data: bytes.slice(),
+    password,
     verbosity: VerbosityLevel.ERRORS,
     wasmUrl: ASSETS,
     standardFontDataUrl: ASSETS,

@@ -1,1 +1,1 @@
-export { default as NativePdf } from 'react-native-pdf-renderer';
+export { default as NativePdf } from 'react-native-pdf';

@@ -16,7 +16,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.requireActual('react-native').View,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('react-native-pdf-renderer', () => jest.requireActual('react-native').View);
+// react-native-pdf's own script runs. It asks this library only for the cache's path.
+jest.mock('react-native-blob-util', () => ({ fs: { dirs: { CacheDir: '/cache' }, unlink: async () => undefined } }));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },
   getEnrolledLevelAsync: jest.fn(async () => 1),

@@ -4,21 +4,19 @@ import { ActivityIndicator, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Glass } from '@/components/glass';
 import { Icon } from '@/components/icon';
-import { Column } from '@/components/stack';
-import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { share } from '@/device/share';
 import { themedStyles, useColours } from '@/theme/theme';
 import { CORNERS } from '@/theme/tokens';
 
+import { FileTrouble } from './file-trouble';
+import { PasswordForm } from './password-form';
 import { PdfView } from './pdf-view';
 import { PictureView } from './picture-view';
 import type { Opening } from './use-opened-file';
 import type { Trouble } from './viewer.types';
 
-const TROUBLES: Record<Trouble, string> = {
-  password: 'This PDF needs a password.',
-  protected: 'This PDF is protected, and may need a password.',
+const TROUBLES: Record<Exclude<Trouble, 'password'>, string> = {
   damaged: 'This file seems to be damaged.',
   unknown: 'Godwit couldn’t show this file just now.',
 };
@@ -29,23 +27,32 @@ export function FileView({ file, error, retry, onEnlarge }: Opening & { onEnlarg
   const styles = useStyles();
   const colours = useColours();
   const [trouble, setTrouble] = useState<Trouble>();
-  const problem = error ?? (trouble && `${TROUBLES[trouble]} ${WAY_OUT}`);
+  const [password, setPassword] = useState<string>();
 
-  if (problem) {
+  function tryPassword(typed: string): void {
+    setPassword(typed);
+    setTrouble(undefined);
+  }
+
+  if (error !== undefined) {
     return (
-      <Column gap={12} style={[styles.ground, styles.centred]}>
-        <Icon
-          name={trouble === 'password' || trouble === 'protected' ? 'key' : 'alert-circle'}
-          size={28}
-          colour="secondary"
-        />
-        <Text role="alert" size="label" style={styles.problem}>
-          {problem}
-        </Text>
-        {error !== undefined && <Button compact kind="outlined" label="Try again" onPress={retry} />}
-      </Column>
+      <FileTrouble message={error}>
+        <Button compact kind="outlined" label="Try again" onPress={retry} />
+      </FileTrouble>
     );
   }
+  if (trouble === 'password') {
+    return (
+      <FileTrouble icon="key" message="This PDF needs a password.">
+        {onEnlarge ? (
+          <Button compact kind="outlined" label="Enter password" onPress={onEnlarge} />
+        ) : (
+          <PasswordForm wasWrong={password !== undefined} onEnter={tryPassword} />
+        )}
+      </FileTrouble>
+    );
+  }
+  if (trouble) return <FileTrouble message={`${TROUBLES[trouble]} ${WAY_OUT}`} />;
   if (!file) {
     return (
       <View style={[styles.ground, styles.centred]}>
@@ -55,7 +62,7 @@ export function FileView({ file, error, retry, onEnlarge }: Opening & { onEnlarg
   }
 
   const Viewer = file.mime === 'application/pdf' ? PdfView : PictureView;
-  const viewer = <Viewer file={file} preview={onEnlarge !== undefined} onTrouble={setTrouble} />;
+  const viewer = <Viewer file={file} password={password} preview={onEnlarge !== undefined} onTrouble={setTrouble} />;
   if (!onEnlarge) return <View style={styles.ground}>{viewer}</View>;
   return (
     <Touchable
@@ -75,8 +82,7 @@ export function FileView({ file, error, retry, onEnlarge }: Opening & { onEnlarg
 
 const useStyles = themedStyles((colours) => ({
   ground: { flex: 1, overflow: 'hidden', backgroundColor: colours.divider, outlineOffset: -2 },
-  centred: { padding: 24, alignItems: 'center', justifyContent: 'center' },
-  problem: { maxWidth: 320, textAlign: 'center' },
+  centred: { alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: 0.85 },
   still: { flex: 1, pointerEvents: 'none' },
   hint: { position: 'absolute', right: 18, bottom: 12, padding: 9, borderRadius: CORNERS.pill },

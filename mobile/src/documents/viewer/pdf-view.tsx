@@ -1,39 +1,38 @@
-import { isEncryptedPdf } from '@godwit/core/documents';
-import { type ReactNode, useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { MOST_ZOOM } from '@/components/stage/stage.types';
 import { NativePdf } from '@/device/pdf-renderer';
-import { useColours } from '@/theme/theme';
+import { themedStyles } from '@/theme/theme';
 
 import { PageCount } from './page-count';
 import type { ViewerProps } from './viewer.types';
 
-export function PdfView({ file: { bytes, uri }, preview, onTrouble }: ViewerProps): ReactNode {
-  const colours = useColours();
-  const [{ page, pages }, setPlace] = useState({ page: 1, pages: 0 });
-  const [encrypted] = useState(() => isEncryptedPdf(bytes));
-  // Android throws a SecurityException for a PDF that needs a password. The library doesn't catch it, so the app would close.
-  const unsafe = encrypted && Platform.OS === 'android';
+const FIT_WIDTH = 0;
 
-  useEffect(() => {
-    if (unsafe) onTrouble('protected');
-  }, [unsafe, onTrouble]);
-
-  if (unsafe) return null;
+export function PdfView({ file: { uri }, password, preview, onTrouble }: ViewerProps): ReactNode {
+  const styles = useStyles();
+  const [page, setPage] = useState(1);
+  const [pages, setPages] = useState(0);
   return (
     <>
+      {/* Changing any prop but a callback makes either phone load the file again, and go back to its first page. */}
       <NativePdf
-        testID="pdf"
-        source={uri}
+        source={{ uri }}
+        password={password}
         singlePage={preview}
-        maxZoom={preview ? 1 : MOST_ZOOM}
-        distanceBetweenPages={12}
-        style={{ backgroundColor: colours.divider }}
-        onPageChange={(index, total) => setPlace({ page: index + 1, pages: total })}
-        onError={() => onTrouble(encrypted ? 'password' : 'damaged')}
+        fitPolicy={FIT_WIDTH}
+        maxScale={MOST_ZOOM}
+        spacing={12}
+        style={styles.pdf}
+        renderActivityIndicator={() => <View />}
+        onLoadComplete={(count) => setPages(count)}
+        onPageChanged={(number) => setPage(number)}
+        onError={({ message }) => onTrouble(message.startsWith('Password required') ? 'password' : 'damaged')}
       />
       <PageCount page={preview ? undefined : page} pages={pages} />
     </>
   );
 }
+
+const useStyles = themedStyles((colours) => ({ pdf: { flex: 1, backgroundColor: colours.divider } }));

@@ -18,7 +18,8 @@ const TROUBLES: Record<string, Trouble | undefined> = { PasswordException: 'pass
 type PageProps = Pick<ViewerProps, 'onTrouble'> & {
   pdf: Pdf;
   number: number;
-  /** Nothing is drawn at 0. */ width: number;
+  /** Nothing is drawn at 0. */
+  width: number;
 };
 
 function Page({ pdf, number, width, onTrouble }: PageProps): ReactNode {
@@ -55,18 +56,18 @@ function Page({ pdf, number, width, onTrouble }: PageProps): ReactNode {
   );
 }
 
-export function PdfView({ file: { bytes }, preview, onTrouble }: ViewerProps): ReactNode {
+export function PdfView({ file: { bytes }, password, preview, onTrouble }: ViewerProps): ReactNode {
   const [pdf, setPdf] = useState<Pdf>();
   const [width, setWidth] = useState(0);
   const [page, setPage] = useState(1);
 
   useEffect(() => {
     const leaving = new AbortController();
-    openPdf(bytes, leaving.signal).then(setPdf, ({ name }: Error) => {
+    openPdf(bytes, password, leaving.signal).then(setPdf, ({ name }: Error) => {
       if (!leaving.signal.aborted) onTrouble(TROUBLES[name] ?? 'unknown');
     });
     return () => leaving.abort();
-  }, [bytes, onTrouble]);
+  }, [bytes, password, onTrouble]);
 
   if (!pdf) return null;
   // Short pages, such as boarding passes, fit more to a screen.

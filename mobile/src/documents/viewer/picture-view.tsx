@@ -13,9 +13,8 @@ export function PictureView({ file: { uri }, preview, onTrouble }: ViewerProps):
       accessibilityLabel="The document’s picture"
       source={{ uri }}
       contentFit="contain"
-      // The default would keep an unsealed copy on disk, and one too small to zoom into.
+      // The default would keep an unsealed copy on disk.
       cachePolicy="none"
-      allowDownscaling={preview}
       style={scrolls ? { aspectRatio: shape } : { flex: 1 }}
       onLoad={({ source }) => setShape(source.width / source.height)}
       onError={() => onTrouble('damaged')}
