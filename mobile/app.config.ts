@@ -5,6 +5,7 @@ const APP_ID = process.env.APP_ID ?? 'app.godwit';
 const CAMERA_REASON = 'Godwit uses the camera to scan boarding passes and to take trip and document photos.';
 const PHOTOS_REASON =
   'Godwit adds the pictures that you choose to a trip or a document, and pins trip photos where they were taken.';
+const SAVING_REASON = 'Godwit saves a picture to your library when you choose Save Image.';
 const FACE_ID_REASON = 'Godwit uses Face ID to unlock your travel documents.';
 
 const usesAppleSignIn = process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true';
@@ -27,12 +28,22 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, usesAppleSignIn },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    usesAppleSignIn,
+    // The share sheet's Save Image writes to the library in the app's name.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: SAVING_REASON },
+  },
   android: {
     package: APP_ID,
     permissions: ['android.permission.ACCESS_MEDIA_LOCATION'],
-    // Libraries ask for these for features that Godwit doesn't use.
-    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries ask for these for features that Godwit doesn't use. DETECT_SCREEN_CAPTURE has to stay, or the app won't start.
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: { foregroundImage: './assets/mark.png', monochromeImage: './assets/mark.png', backgroundColor: NAVY },
   },
   web: { bundler: 'metro', output: 'single', lang: 'en-GB' },
@@ -51,6 +62,7 @@ const config: ExpoConfig = {
     ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
     ['react-native-maps', mapKeys],
     ...googleSignIn,
+    ...(usesAppleSignIn ? [] : ['./plugins/without-apple-sign-in.ts']),
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
   extra: {

@@ -1,21 +1,13 @@
 // Bundles the phone apps, and checks that no production bundle holds a file from dev/ or test/. Run `npm run build` first.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { before, test } from 'node:test';
 
-import { EXPO_CLI, EXPO_ENV } from '../../mobile/scripts/expo.ts';
+import { expo, ROOT } from './expo.ts';
+import './permissions.ts';
 
-const ROOT = join(import.meta.dirname, '../..');
 const PHONES = 'mobile/.expo/bundles';
-
-const expo = (...words) =>
-  execFileSync(process.execPath, [EXPO_CLI, ...words], {
-    cwd: join(ROOT, 'mobile'),
-    env: EXPO_ENV,
-    maxBuffer: 2 ** 26,
-  });
 
 function ownSourcesIn(folder) {
   const maps = readdirSync(join(ROOT, folder), { recursive: true }).filter((name) => name.endsWith('.map'));
@@ -26,7 +18,7 @@ function ownSourcesIn(folder) {
 // Hermes's compiler has no build for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 before(() =>
-  expo(
+  expo([
     'export',
     '-p',
     'ios',
@@ -37,7 +29,7 @@ before(() =>
     '--output-dir',
     join(ROOT, PHONES),
     ...bytecode,
-  ),
+  ]),
 );
 
 for (const [name, folder, landmark] of [
