@@ -17,7 +17,7 @@ const SHIFTED =
 
 export type Mended = Pick<Cells, 'leftOut' | 'remark'> & { cells: string[] };
 
-const isText = (cell = ''): boolean => /[^-\d.,\s]/.test(cell);
+const isText = (cell = ''): boolean => !/^[-−(\s]*(\d[\d.,\s]*(e\+\d+)?\)?)?$/i.test(cell.normalize('NFKC'));
 
 /** Puts `extra` more cells back into the one at `place`. */
 function rejoin(cells: string[], place: number, extra: number): void {
@@ -62,12 +62,22 @@ function mendCells(row: readonly string[]): Mended {
   return { cells: [...cells.slice(0, NOTE), cells[NOTE].replace(/"\s*$/, '')], remark: QUOTES_CHANGED };
 }
 
+/** The marks of a shift: a distance under Duration, half a plane under Registration, or an id under no heading. */
+function isShifted(cells: readonly string[], keys: readonly string[]): boolean {
+  const under = (key: string): string => cells[keys.indexOf(key)] ?? '';
+  const isNumber = (cell: string): boolean => /\d/.test(cell) && !isText(cell);
+  return (
+    (isText(under('distance')) && isNumber(under('duration'))) ||
+    (isText(under('trip')) && under('registration').startsWith(' ') && !under('plane').startsWith(' ')) ||
+    cells.some((cell, at) => at > keys.findLastIndex(Boolean) && isNumber(cell))
+  );
+}
+
 /** `keys` are the file's headings. Where its columns have been rearranged, a shifted row can be seen but not mended. */
 export function mendOpenFlightsRow(row: CsvRow, keys: readonly string[]): Mended {
   const start = keys.indexOf('date');
   const isAsExported = keys.slice(start).join(' ').trim() === [HEADINGS, ...IDS].join(' ');
   const mended = isAsExported ? (start === 0 && mendAsWritten(row)) || mendCells(row.cells.slice(start)) : undefined;
   const cells = mended ? [...row.cells.slice(0, start), ...mended.cells] : row.cells;
-  const isShifted = ['distance', ...IDS].some((key) => isText(cells[keys.indexOf(key)]));
-  return { ...mended, cells, ...(isShifted && { leftOut: SHIFTED }) };
+  return { ...mended, cells, ...(isShifted(cells, keys) && { leftOut: SHIFTED }) };
 }
