@@ -8,6 +8,7 @@ import { SECRETS, visaPdf } from '../support/documents.ts';
 import { flight } from '../support/flights.ts';
 import { jpeg } from '../support/jpegs.ts';
 import { saveDocumentWithFile } from '../support/stored-files.ts';
+import { shareList } from '../support/travellers.ts';
 
 async function saveFlights(ada, tripId) {
   await ada.save(
@@ -27,7 +28,7 @@ async function saveLists(ada, tripId) {
   await ada.save('templates', { name: 'Safari', items: [{ text: 'Hat', category: 'Clothes' }, { text: 'Torch' }] });
   const [{ id: checklistId }] = await ada.save('checklists', { tripId, name: 'Packing' });
   await ada.save('items', { checklistId, order: 1024, text: 'Hat', category: 'Clothes', checked: true });
-  const { token } = await (await ada.call('POST', `/checklists/${checklistId}/share`)).json();
+  const { token } = await shareList(ada, checklistId);
   await ada.call('POST', `/s/${token}/items`, { id: randomUUID(), text: 'Binoculars' });
 }
 

@@ -3,20 +3,19 @@ import { randomUUID } from 'node:crypto';
 
 import { ENTITIES, refusalSchema } from '@godwit/core/records';
 import fc from 'fast-check';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { apiClient } from '../../dev/api-client.ts';
 import { uploadForm } from '../../dev/upload.ts';
-import { startAppServer } from '../support/app-server.ts';
 import { flight } from '../support/flights.ts';
 import { filesIn, pdfBytes, saveDocumentWithFile } from '../support/stored-files.ts';
-import { signIn } from '../support/travellers.ts';
+import { serverForFile } from '../support/test-file-server.ts';
+import { shareList, signIn } from '../support/travellers.ts';
 
 const OPEN_TO_ALL = /^\/(auth\/|s\/|health$|openapi\.json$)/;
 const SEED = 20_270_107;
 
-const server = await startAppServer();
-afterAll(server.stop);
+const server = await serverForFile();
 
 const description = await (await fetch(`${server.url}/openapi.json`)).json();
 const ROUTES = Object.entries(description.paths).flatMap(([path, methods]) =>
@@ -28,7 +27,7 @@ const [trips] = await ada.save('trips', { name: 'Kenya', startDate: '2027-02-06'
 const [stops] = await ada.save('stops', { tripId: trips.id, order: 1, city: 'Nairobi', lat: -1, lon: 37 });
 const [checklists] = await ada.save('checklists', { name: 'Packing' });
 const [items] = await ada.save('items', { checklistId: checklists.id, order: 1, text: 'Hat' });
-const { token } = await (await ada.call('POST', `/checklists/${checklists.id}/share`)).json();
+const { token } = await shareList(ada, checklists.id);
 const { document: documents, path: filePath } = await saveDocumentWithFile(ada);
 const GOOD_RECORDS = {
   trips,

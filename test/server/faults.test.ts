@@ -21,7 +21,7 @@ import {
   saveDocument,
   saveDocumentWithFile,
 } from '../support/stored-files.ts';
-import { codeFor, newEmail, signIn } from '../support/travellers.ts';
+import { codeFor, newEmail, shareList, signIn } from '../support/travellers.ts';
 
 const server = await startProductionServer({ SHARED_WRITES_PER_IP_MINUTE: '3' }, fromSource());
 const db = openDatabase(server.database.url);
@@ -178,7 +178,7 @@ test('two processes on one database and folder serve the same people, and share 
   expect((await here.call('POST', '/auth/login', { challengeId, code: codeFor(server, email) })).status).toBe(400);
 
   const [list] = await here.save('checklists', { name: 'Packing' });
-  const { token } = await (await here.call('POST', `/checklists/${list.id}/share`)).json();
+  const { token } = await shareList(here, list.id);
   const adds = [0, 1, 2, 3, 4, 5].map((turn) =>
     either(turn).call('POST', `/s/${token}/items`, { id: crypto.randomUUID(), text: 'Socks' }),
   );
@@ -207,7 +207,7 @@ test('with the mail server down, signing in says so, sync carries on, and nobody
 test('the log is lines of JSON, with no key, token, link or address in them', async () => {
   const ada = await signIn(server);
   const [{ id }] = await ada.save('checklists', { name: 'Packing' });
-  const { token } = await (await ada.call('POST', `/checklists/${id}/share`)).json();
+  const { token } = await shareList(ada, id);
   for (const rest of ['', '/items', '/items/%E0%A4%A', '/nothing.here']) await ada.call('GET', `/s/${token}${rest}`);
   await ada.call('POST', `/s/${token}/nowhere`);
 

@@ -4,11 +4,10 @@ import { join } from 'node:path';
 
 import { LIMITS } from '@godwit/core/records';
 import sharp from 'sharp';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { apiClient } from '../../dev/api-client.ts';
 import { uploadFile, uploadForm } from '../../dev/upload.ts';
-import { startAppServer } from '../support/app-server.ts';
 import {
   beginUpload,
   bytesIn,
@@ -20,10 +19,10 @@ import {
   saveDocument,
   saveDocumentWithFile,
 } from '../support/stored-files.ts';
+import { serverForFile } from '../support/test-file-server.ts';
 import { signIn } from '../support/travellers.ts';
 
-const server = await startAppServer();
-afterAll(server.stop);
+const server = await serverForFile();
 
 let ada;
 beforeEach(async () => {

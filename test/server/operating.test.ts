@@ -13,7 +13,7 @@ import { openDevice } from '../support/device.ts';
 import { flight } from '../support/flights.ts';
 import { fromSource, startProductionServer } from '../support/production-server.ts';
 import { download, pdfBytes, saveDocumentWithFile } from '../support/stored-files.ts';
-import { signIn } from '../support/travellers.ts';
+import { shareList, signIn } from '../support/travellers.ts';
 
 const server = await startProductionServer({}, fromSource());
 afterAll(server.stop);
@@ -98,7 +98,7 @@ test('after a restore, a device brings back what was written since the backup', 
   await ada.save('flights', kept, edited, deleted);
   const [whole, lost] = [await saveDocumentWithFile(ada), await saveDocumentWithFile(ada)];
   const [list] = await ada.save('checklists', { name: 'Packing' });
-  const { token } = await (await ada.call('POST', `/checklists/${list.id}/share`)).json();
+  const { token } = await shareList(ada, list.id);
   rmSync(join(server.settings.MEDIA_DIR, lost.path));
 
   await follow('Backing up', backups);

@@ -1,18 +1,17 @@
 import { randomInt } from 'node:crypto';
 
 import { SESSION_HEADER } from '@godwit/core/records';
-import { afterAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
-import { startAppServer } from '../support/app-server.ts';
 import { everyRow } from '../support/stored-files.ts';
+import { serverForFile } from '../support/test-file-server.ts';
 import { codeFor, newEmail, signIn } from '../support/travellers.ts';
 
 const PROXY = '10.9.9.9';
 const IN_A_BROWSER = { [SESSION_HEADER]: 'cookie' };
 
-const server = await startAppServer({ publicUrl: 'https://godwit.example', trustedProxies: [PROXY] });
+const server = await serverForFile({ publicUrl: 'https://godwit.example', trustedProxies: [PROXY] });
 server.services.limits.SIGN_INS_PER_IP_HOUR = 100;
-afterAll(server.stop);
 
 const newIp = () => `10.1.${randomInt(256)}.${randomInt(256)}`;
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));

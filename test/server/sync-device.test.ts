@@ -3,24 +3,23 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { HOUR_MS } from '@godwit/core/calendar';
 import { retryDelay } from '@godwit/core/sync';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
-import { startAppServer } from '../support/app-server.ts';
 import { openDevice } from '../support/device.ts';
 import { flight } from '../support/flights.ts';
+import { serverForFile } from '../support/test-file-server.ts';
 import { signIn } from '../support/travellers.ts';
 
 const trip = { id: randomUUID(), name: 'Japan', startDate: '2026-05-09', endDate: '2026-05-23' };
 const stop = { id: randomUUID(), tripId: trip.id, order: 1, city: 'Kyoto', lat: 35, lon: 135 };
 const REFUSAL = { code: 'invalid', message: 'Not today.' };
 
-let server, ada, phone;
-beforeAll(async () => void (server = await startAppServer()));
+const server = await serverForFile();
+let ada, phone;
 beforeEach(async () => {
   ada = await signIn(server);
   phone = await openDevice(ada);
 });
-afterAll(() => server.stop());
 
 /** Leaves a refused trip in the queue, with a stop and a flight waiting on it. */
 async function refuseTrip() {

@@ -1,11 +1,11 @@
 // Three devices with clocks an hour apart edit one account through lost requests, lost replies, late pulls, tiny pages and restarts.
 import { HOUR_MS } from '@godwit/core/calendar';
 import { ENTITIES, inOrder, moveTo, orderAtEnd, RULES } from '@godwit/core/records';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
-import { startAppServer } from '../support/app-server.ts';
 import { openDevice } from '../support/device.ts';
 import { seeded } from '../support/random.ts';
+import { serverForFile } from '../support/test-file-server.ts';
 import { signIn } from '../support/travellers.ts';
 
 const STEPS = 300;
@@ -24,9 +24,7 @@ const KINDS = {
   items: ['text'],
 };
 
-let server;
-beforeAll(async () => void (server = await startAppServer()));
-afterAll(() => server.stop());
+const server = await serverForFile();
 
 const byId = (records) => [...records].sort((a, b) => a.id.localeCompare(b.id));
 

@@ -1,19 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
-import { startAppServer } from '../support/app-server.ts';
 import { flight } from '../support/flights.ts';
 import { madeUpLog } from '../support/made-up-log.ts';
+import { serverForFile } from '../support/test-file-server.ts';
 import { signIn } from '../support/travellers.ts';
 
 const TRIP = { name: 'Japan', startDate: '2026-05-09', endDate: '2026-05-23' };
 const [EARLY, LATE] = ['2001-01-01T00:00:00.000Z', '2099-01-01T00:00:00.000Z'];
 
-let server, ada;
-beforeAll(async () => void (server = await startAppServer()));
+const server = await serverForFile();
+let ada;
 beforeEach(async () => void (ada = await signIn(server)));
-afterAll(() => server.stop());
 
 const pull = async (query = '') => (await ada.call('GET', `/sync?${query}`)).json();
 const put = (entity, record, who = ada) => who.call('PUT', `/${entity}/${record.id}`, record);

@@ -16,3 +16,6 @@ export async function signIn(server, email = newEmail()) {
   if (!signedIn.accessToken) throw new Error(`Signing in failed: ${JSON.stringify(signedIn)}`);
   return { email, ...signedIn, ...apiClient(server.url, signedIn.accessToken) };
 }
+
+/** Shares one of a traveller's checklists, and gives its `token` and `url`. */
+export const shareList = async (traveller, id) => (await traveller.call('POST', `/checklists/${id}/share`)).json();
