@@ -3,14 +3,18 @@ import type { Refusal, SharedItem, SharedList } from '@godwit/core/records';
 
 const POLL_MS = 3000;
 const TIMEOUT_MS = 10_000;
+const OFFLINE = 'Offline — changes will sync';
 
 export type Change = { id: string } & (
-  { method: 'POST'; text: string } | { method: 'PATCH'; text?: string; checked?: boolean } | { method: 'DELETE' }
+  | ({ method: 'POST'; text: string } & Partial<SharedItem>)
+  | { method: 'PATCH'; text?: string; checked?: boolean }
+  | { method: 'DELETE' }
 );
 
 export type Watcher = {
   show: (list: SharedList) => void;
-  reachable: (isReachable: boolean) => void;
+  /** Says why changes are waiting, or nothing once they flow again. */
+  delayed: (reason: string) => void;
   refused: (change: Change, message: string) => void;
   revoked: () => void;
 };
@@ -18,6 +22,9 @@ export type Watcher = {
 export type LiveList = { make: (change: Change) => void; hasUnsent: () => boolean };
 
 type Reply = { body?: unknown; etag?: string | null; refusal?: Refusal };
+
+/** The server's own request to slow down. */
+class TooFast extends Error {}
 
 function applied(items: SharedItem[], { method, ...fields }: Change): SharedItem[] {
   if (method === 'DELETE') return items.filter(({ id }) => id !== fields.id);
@@ -33,7 +40,8 @@ async function request(url: string, init: RequestInit): Promise<Reply> {
   if (response.status === 204 || response.status === 304) return {};
   const body = (await response.json()) as { error?: Refusal };
   if (response.ok) return { body, etag: response.headers.get('etag') };
-  if (!body.error || response.status >= 500 || response.status === 429) throw new Error(response.statusText);
+  if (!body.error || response.status >= 500) throw new Error(response.statusText);
+  if (response.status === 429) throw new TooFast(body.error.message);
   return { refusal: body.error };
 }
 
@@ -74,11 +82,11 @@ export function openLiveList(itemsUrl: string, watcher: Watcher): LiveList {
       do {
         revoked = (await (unsent.length > 0 ? send(unsent[0]) : poll()))?.code === 'not_shared';
         if (revoked) return watcher.revoked();
-        watcher.reachable(true);
+        watcher.delayed('');
         show();
       } while (unsent.length > 0);
-    } catch {
-      watcher.reachable(false);
+    } catch (error) {
+      watcher.delayed(error instanceof TooFast ? error.message : OFFLINE);
     } finally {
       busy = false;
     }

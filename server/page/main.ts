@@ -1,13 +1,26 @@
 import { progressLabel, progressOf, readLines } from '@godwit/core/checklists';
 
-import { openLiveList } from './live-list.ts';
+import { type Change, openLiveList } from './live-list.ts';
 import { find, fromTemplate, rowPainter } from './rows.ts';
 
 const field = find<HTMLInputElement>('form input');
 const refusal = find('#refusal');
-const paint = rowPainter(find('#items'), (change) => {
+const removed = find('#removed');
+
+function make(change: Change): void {
   refusal.textContent = '';
+  removed.hidden = true;
   list.make(change);
+}
+
+const paint = rowPainter(find('#items'), {
+  make,
+  remove(item) {
+    make({ id: item.id, method: 'DELETE' });
+    find('span', removed).textContent = `Removed ${item.text}`;
+    find('button', removed).onclick = () => make({ ...item, method: 'POST' });
+    removed.hidden = false;
+  },
 });
 
 const list = openLiveList(`${location.pathname}/items`, {
@@ -17,10 +30,13 @@ const list = openLiveList(`${location.pathname}/items`, {
     find('h1').textContent = name;
     find('#progress').textContent = progressLabel(progress);
     Object.assign(find('progress'), { max: progress.total || 1, value: progress.done });
+    find('#hint').hidden = items.length === 0;
+    find('form').hidden = false;
     paint(items);
   },
-  reachable(isReachable) {
-    find('#offline').hidden = isReachable;
+  delayed(reason) {
+    // Writing the same words again would have a screen reader repeat them.
+    if (find('#delay').textContent !== reason) find('#delay').textContent = reason;
   },
   refused(change, message) {
     refusal.textContent = `That change was put back. ${message}`;
@@ -40,8 +56,8 @@ function newId(): string {
 }
 
 function add(typed: string): void {
-  field.value = refusal.textContent = '';
-  for (const text of readLines(typed)) list.make({ id: newId(), method: 'POST', text });
+  field.value = '';
+  for (const text of readLines(typed)) make({ id: newId(), method: 'POST', text });
   window.scrollTo(0, document.body.scrollHeight);
   field.focus();
 }

@@ -14,18 +14,21 @@ export function fromTemplate(id: string): HTMLElement {
   return find<HTMLTemplateElement>(`#${id}`).content.firstElementChild?.cloneNode(true) as HTMLElement;
 }
 
-function createRow(id: string, make: (change: Change) => void): Row {
+export type RowActions = { make: (change: Change) => void; remove: (item: SharedItem) => void };
+
+function createRow(first: SharedItem, { make, remove }: RowActions): Row {
+  const { id } = first;
   const element = fromTemplate('row');
   const [box, words, bin] = [
     find<HTMLInputElement>('input', element),
     find('.words', element),
     find('button', element),
   ];
-  // `stored` is the item's latest text, and `shown` is what it was when it was last put on the page.
-  let [stored, shown] = ['', ''];
+  // `shown` is the item's text as it was when it was last put on the page.
+  let [latest, shown] = [first, ''];
 
   box.addEventListener('change', () => make({ id, method: 'PATCH', checked: box.checked }));
-  bin.addEventListener('click', () => make({ id, method: 'DELETE' }));
+  bin.addEventListener('click', () => remove(latest));
   words.addEventListener('keydown', (event) => {
     if (event.isComposing || (event.key !== 'Enter' && event.key !== 'Escape')) return;
     event.preventDefault();
@@ -35,11 +38,11 @@ function createRow(id: string, make: (change: Change) => void): Row {
   words.addEventListener('blur', () => {
     const text = words.innerText.replace(/\s+/g, ' ').trim();
     if (text && words.textContent !== shown) make({ id, method: 'PATCH', text });
-    else words.textContent = shown = stored;
+    else words.textContent = shown = latest.text;
   });
 
-  function update({ text, checked }: SharedItem): void {
-    stored = text;
+  function update(item: SharedItem): void {
+    const { text, checked } = (latest = item);
     box.checked = checked;
     box.ariaLabel = text;
     words.ariaLabel = `Rename ${text}`;
@@ -49,7 +52,7 @@ function createRow(id: string, make: (change: Change) => void): Row {
   return { element, update };
 }
 
-export function rowPainter(list: HTMLElement, make: (change: Change) => void): (items: SharedItem[]) => void {
+export function rowPainter(list: HTMLElement, actions: RowActions): (items: SharedItem[]) => void {
   const rows = new Map<string, Row>();
 
   function elementsFor(items: SharedItem[]): HTMLElement[] {
@@ -57,7 +60,7 @@ export function rowPainter(list: HTMLElement, make: (change: Change) => void): (
     return groups.flatMap((group) => {
       const textContent = groupHeading(group, groups);
       const lines = group.lines.map((item) => {
-        const row = rows.get(item.id) ?? createRow(item.id, make);
+        const row = rows.get(item.id) ?? createRow(item, actions);
         rows.set(item.id, row);
         row.update(item);
         return row.element;

@@ -19,11 +19,14 @@
   --text: #16181d;
   --secondary: #61666f;
   --primary: #2b5a8c;
+  --primary-deep: #1f4570;
+  --primary-tint: #e4ecf5;
   --on-primary: #ffffff;
   --amber-text: #7d5a12;
   --amber-tint: #f7eeda;
   --red-text: #9c3b31;
   --red-tint: #f6e4e1;
+  --shadow: 0 1px 2px #16181d0d, 0 6px 16px #16181d0f;
 }
 @media (prefers-color-scheme: dark) {
   :root {
@@ -34,17 +37,23 @@
     --text: #e4e6e9;
     --secondary: #8e949c;
     --primary: #8fb3dc;
+    --primary-deep: #b7cde8;
+    --primary-tint: #1e2a38;
     --on-primary: #101820;
     --amber-text: #d8b46a;
     --amber-tint: #2e2819;
     --red-text: #e8a098;
     --red-tint: #33201e;
+    --shadow: 0 1px 3px #00000059, inset 0 1px #ffffff0d;
   }
 }
 
 * {
   box-sizing: border-box;
   margin: 0;
+}
+[hidden] {
+  display: none !important;
 }
 :focus-visible {
   outline: 2px solid var(--primary);
@@ -65,7 +74,7 @@ main {
   max-width: 600px;
   min-height: 100dvh;
   margin: auto;
-  padding: 20px 20px 0;
+  padding: clamp(20px, 4vw, 48px) 20px 0;
 }
 button,
 input {
@@ -81,11 +90,25 @@ button:active {
   scale: 0.97;
 }
 
+header {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  margin-bottom: 24px;
+}
 .brand {
   display: flex;
   align-items: center;
   gap: 10px;
-  margin-bottom: 24px;
+  font-weight: 600;
+}
+.tag {
+  padding: 4px 9px;
+  border-radius: 12px;
+  background: var(--primary-tint);
+  color: var(--primary-deep);
+  font-size: 12px;
+  line-height: 16px;
   font-weight: 600;
 }
 h1 {
@@ -105,6 +128,33 @@ h2 {
 }
 .quiet {
   color: var(--secondary);
+}
+#hint {
+  margin-top: 12px;
+  font-size: 13px;
+  line-height: 18px;
+}
+
+.card {
+  padding: 24px;
+  border-radius: 20px;
+  background: var(--card);
+  box-shadow: var(--shadow);
+}
+.card h1 {
+  min-height: 0;
+  margin-top: 16px;
+  font-size: 22px;
+  line-height: 28px;
+}
+.circle {
+  display: grid;
+  place-items: center;
+  width: 56px;
+  height: 56px;
+  border-radius: 50%;
+  background: var(--primary-tint);
+  color: var(--primary);
 }
 
 progress {
@@ -190,6 +240,11 @@ progress::-moz-progress-bar {
   padding: 10px 6px;
   border-radius: 8px;
 }
+@media (hover: hover) {
+  .words:hover {
+    background: var(--page);
+  }
+}
 .row:has(:checked) .words:not(:focus) {
   color: var(--secondary);
   text-decoration: line-through;
@@ -201,8 +256,8 @@ footer {
   display: grid;
   gap: 8px;
   margin-top: 8px;
-  padding: 12px 0 max(12px, env(safe-area-inset-bottom));
-  background: var(--page);
+  padding: 16px 0 max(12px, env(safe-area-inset-bottom));
+  background: linear-gradient(transparent, var(--page) 12px);
 }
 form {
   display: flex;
@@ -237,7 +292,26 @@ form button {
 .notice:empty {
   display: none;
 }
-#offline {
+#removed {
+  display: flex;
+  align-items: center;
+  min-width: 0;
+  padding: 0 0 0 12px;
+  background: var(--text);
+  color: var(--page);
+}
+#removed span {
+  flex: 1;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+#removed button {
+  height: 44px;
+  padding: 0 16px;
+  font-weight: 600;
+}
+#delay {
   background: var(--amber-tint);
   color: var(--amber-text);
 }

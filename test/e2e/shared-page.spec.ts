@@ -1,4 +1,5 @@
 import { button, expect, field, shown, test } from '../support/browser.ts';
+import { shareList } from '../support/travellers.ts';
 
 const MARKUP = '<img src=x onerror=alert(1)> & "quotes"';
 
@@ -12,7 +13,7 @@ async function listOf(traveller, name, ...texts) {
   };
 }
 
-const linkTo = async (traveller, id) => (await (await traveller.call('POST', `/checklists/${id}/share`)).json()).url;
+const linkTo = async (traveller, id) => (await shareList(traveller, id)).url;
 
 test('acceptance 8: the owner and two visitors edit one list at once, until sharing stops', async ({
   page,
@@ -94,6 +95,29 @@ test('a change shows at once and is retried when offline, and one that is refuse
   await expect(shown(page, /^Offline/)).toBeVisible();
   await context.setOffline(false);
   await expect.poll(() => traveller.list('items')).toMatchObject([{ checked: true }]);
+});
+
+test('a removed item can be put back where it was', async ({ page, traveller }) => {
+  const { id, items } = await listOf(traveller, 'Packing', 'Passport', 'Hat');
+  await page.goto(await linkTo(traveller, id));
+  await box(page, 'Passport').click();
+  await button(page, 'Remove Passport').click();
+  await expect.poll(() => traveller.list('items')).toHaveLength(1);
+  await button(page, 'Undo').click();
+  await expect.poll(() => traveller.list('items')).toMatchObject([{}, { id: items[0].id, order: 0, checked: true }]);
+  await expect(page.locator('.words')).toHaveText(['Passport', 'Hat']);
+  await expect(button(page, 'Undo')).toBeHidden();
+});
+
+test('a visitor who is asked to slow down is told so, and loses nothing', async ({ page, traveller }) => {
+  await page.goto(await linkTo(traveller, (await listOf(traveller, 'Packing', 'Passport')).id));
+  const error = { code: 'rate_limited', message: 'Wait a minute and try again.' };
+  await page.route('**/items/*', (route) => route.fulfill({ status: 429, json: { error } }));
+  await box(page, 'Passport').click();
+  await expect(shown(page, error.message)).toBeVisible();
+  await page.unrouteAll();
+  await expect.poll(() => traveller.list('items')).toMatchObject([{ checked: true }]);
+  await expect(shown(page, error.message)).toBeHidden();
 });
 
 test('the page polls every three seconds, and rests while it is hidden', async ({ page, traveller }) => {

@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { limitsSchema } from '@godwit/server/settings';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { apiClient } from '../../dev/api-client.ts';
 import { startAppServer } from '../support/app-server.ts';
+import { serverForFile } from '../support/test-file-server.ts';
 import { signIn } from '../support/travellers.ts';
 
 const LATE = '2099-01-01T00:00:00.000Z';
 
-let server;
-beforeAll(async () => void (server = await startAppServer()));
-afterAll(() => server.stop());
+const server = await serverForFile();
 
 async function sharedList(host = server) {
   const owner = await signIn(host);
@@ -80,6 +79,17 @@ test('web changes reach the owner marked as such, and are safe to send twice', a
     { ...added, updatedBy: 'web' },
   ]);
   expect(await owner.save('items', { ...items[1], updatedAt: LATE })).toMatchObject([{ updatedBy: 'owner' }]);
+});
+
+test('adding a removed item puts it back in its place, and no other list’s', async () => {
+  const { owner, item, visit } = await sharedList();
+  await visit('PATCH', `/items/${item.id}`, { checked: true });
+  await visit('DELETE', `/items/${item.id}`);
+  const added = { id: item.id, text: item.text };
+  expect((await (await sharedList()).visit('POST', '/items', added)).status).toBe(200);
+  expect(await owner.list('items')).toEqual([]);
+  await visit('POST', '/items', added);
+  expect(await owner.list('items')).toMatchObject([{ ...added, order: item.order, checked: true }]);
 });
 
 test('an unchanged list answers 304, until an item or its name changes', async () => {

@@ -89,11 +89,12 @@ async function write(writer: Writer, item: Partial<Item>): Promise<Item> {
   return outcome as Item;
 }
 
-/** The page makes the id, so that an add whose reply was lost can be sent again. */
+/** The page makes the id, so that an add whose reply was lost can be sent again. Adding a removed item puts it back. */
 export function addItem(services: Services, token: string, added: Pick<Item, 'id' | 'text'>): Promise<Item> {
   return asVisitor(services, token, async (writer, { id: checklistId }) => {
     const [existing] = await writer.find('items', [added.id]);
-    if (existing?.checklistId === checklistId) return existing;
+    if (existing?.checklistId === checklistId)
+      return existing.deletedAt ? write(writer, { ...existing, ...added, deletedAt: null }) : existing;
     if (existing) throw notFound('That item isn’t on this list.');
     return write(writer, {
       ...added,
