@@ -34,7 +34,8 @@ describe('the text', () => {
       'British Airways BA178',
       '',
       'TOTALS',
-      '2 flights · 11,079 km · 15 hours in the air',
+      '2 flights · 11,079 km',
+      '15 hours in the air',
       '2 airports · 2 countries · 1 airline',
     ]);
   });
@@ -53,7 +54,7 @@ describe('the text', () => {
     ];
     const text = flightsText(logOf(flights, '2026-01-01'), 'All time', 'km');
     expect(text).toMatch(
-      /— 1998 —\n\n1998 · LHR → EDI[^]*— 2025 —\n\n1 Mar 2025[^]*2 flights · 1,067 km · about 2 hours[^]*UPCOMING\n\n1 Feb 2026/,
+      /— 1998 —\n\n1998 · LHR → EDI[^]*— 2025 —\n\n1 Mar 2025[^]*2 flights · 1,067 km · About 2 hours[^]*UPCOMING\n\n1 Feb 2026/,
     );
   });
 });

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
 import { button, expect, field, keptOffline, openTab, shown, test } from '../support/browser.ts';
-import { chooseLog, logText, outline } from '../support/flight-logs.ts';
+import { asMyFlightradar24, chooseLog, logText, outline } from '../support/flight-logs.ts';
 import { flight } from '../support/flights.ts';
+import { madeUpLog } from '../support/made-up-log.ts';
 
 const outlines = async (traveller) => (await traveller.list('flights')).map(outline).sort();
 
@@ -103,7 +104,9 @@ test('the preview accounts for every row, nothing is doubled, and Undo takes onl
   await field(page, 'Airport').fill('BGO');
   await page.keyboard.press('Enter');
   await page.getByRole('switch', { name: /Your log has 19 Mar 2022/ }).click();
-  await expect(shown(page, 'Line 10 · 2021-07-31 · OSL → OSL')).toBeVisible();
+  await expect(shown(page, 'Line 10: It starts and ends at the same airport, OSL.')).toBeVisible();
+  await page.mouse.wheel(0, 2000);
+  await expect(shown(page, '30 Jul 2021 · BGO → OSL')).toBeVisible();
   expect(await outlines(traveller)).toEqual(before);
 
   await button(page, 'Import 6 flights').click();
@@ -134,6 +137,25 @@ test('a spreadsheet is told to be UTF-8, then has its columns and its dates sett
   await page.getByRole('radio', { name: '4 Mar 2023' }).click();
   await button(page, 'Import 1 flight').click();
   await expect.poll(() => outlines(traveller)).toEqual(['2023-03-04 HEL ARN - - -']);
+});
+
+test('a long import shows how far its saving has got', async ({ page, start, traveller }) => {
+  await start('/import');
+  await chooseLog(page, asMyFlightradar24(madeUpLog(60)));
+  await button(page, 'Import 60 flights').waitFor();
+  // With a clock that races, every flight takes long enough to be followed by a pause.
+  await page.evaluate(() => {
+    const [now, wait] = [Date.now, window.setTimeout];
+    let ahead = 0;
+    Date.now = () => now() + (ahead += 50);
+    window.setTimeout = (work, ms, ...rest) => wait(work, ms || 50, ...rest);
+  });
+  await button(page, 'Import 60 flights').click();
+  await expect(page.getByRole('progressbar', { name: 'Saving your flights' })).toHaveAttribute(
+    'aria-valuenow',
+    /^[1-9]/,
+  );
+  await expect.poll(() => traveller.list('flights')).toHaveLength(60);
 });
 
 test.describe('with the app installed', () => {

@@ -16,10 +16,11 @@ function entryOf(leg: Leg, units: Units): string {
 
 function totalsText(flown: readonly Leg[], units: Units): string {
   const { flights, distanceKm, minutes, estimated, airports, countries, airlines } = totalsOf(flown);
-  const hours = `${estimated > 0 ? 'about ' : ''}${formatCount(Math.round(minutes / 60), 'hour')} in the air`;
+  const hours = `${estimated > 0 ? 'About ' : ''}${formatCount(Math.round(minutes / 60), 'hour')} in the air`;
   return [
     'TOTALS',
-    joinDetails(formatCount(flights, 'flight'), formatDistance(distanceKm, units), hours),
+    joinDetails(formatCount(flights, 'flight'), formatDistance(distanceKm, units)),
+    hours,
     joinDetails(
       formatCount(airports, 'airport'),
       formatCount(countries, 'country', 'countries'),

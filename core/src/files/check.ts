@@ -13,7 +13,7 @@ export const FILE_TYPES = {
 } as const;
 
 export type FileMime = keyof typeof FILE_TYPES;
-export const FILE_MIMES = Object.keys(FILE_TYPES) as FileMime[];
+const FILE_MIMES = Object.keys(FILE_TYPES) as FileMime[];
 
 const refused = (code: string, message: string, status: number): RefusedError =>
   new RefusedError({ code, message, field: 'file' }, status);

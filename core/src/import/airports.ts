@@ -19,6 +19,11 @@ export function splitCodes(text: string): { name: string; iata: string; icao: st
     : undefined;
 }
 
+/** An airport's text as a person is shown it, without the "(/)" that stands for no codes. */
+export function airportAsShown(written: string): string {
+  return written.replace(/ ?\(\/\)$/, '');
+}
+
 function airportsWith(word: string): ReadonlySet<Airport> {
   if (!airportsByWord) {
     airportsByWord = new Map();

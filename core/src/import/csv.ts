@@ -10,7 +10,7 @@ const MOST_BROKEN_ROWS = 1000;
 /** `text` is the row as written. `broken` says that its quotes don't pair up. */
 export type CsvRow = { line: number; text: string; cells: string[]; broken: boolean };
 
-export function cellsOfLine(line: string, delimiter: string): string[] {
+function cellsOfLine(line: string, delimiter: string): string[] {
   return Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data[0] ?? [];
 }
 

@@ -1,7 +1,7 @@
 // Dates and times as files spell them. Whether day or month comes first is settled once for the whole file.
 import { addDays, DAY_MS, MINUTE_MS, readTypedDate, readTypedTime, type RoughDate } from '../calendar/index.ts';
 import { formatDate } from '../format/index.ts';
-import { hasWords, monthTranslatorFor } from './months.ts';
+import { monthTranslatorFor } from './months.ts';
 
 const NUMERIC = /^(?:[a-z\u00c0-\u04ff]+\.?,? )?(\d\d?) ?([-/. ]) ?(\d\d?) ?\2 ?(\d{4}|\d\d)\.?$/i;
 const CLOCK =
@@ -84,7 +84,7 @@ export function dateReaderFor(days: readonly string[], today: string, chosen?: D
   const inEnglish = monthTranslatorFor(days);
   function readNamed(written: string): ReturnType<DateReader['read']> {
     const asWritten = FOREIGN_LETTER.test(written) ? undefined : readPlainDate(written, today);
-    if (asWritten || !hasWords(written)) return asWritten;
+    if (asWritten) return asWritten;
     const found = inEnglish(written).flatMap((day) => readPlainDate(day, today) ?? []);
     return found.length > 1 ? ambiguous(found, false) : found[0];
   }

@@ -7,7 +7,7 @@ import { type FlightFields, flightSchema, measureFlight, type Trip, tripSchema }
 import { airlineById } from '../reference/airlines.ts';
 import { type Airport, airportById } from '../reference/airports.ts';
 import { bareFlightNumber, type Carrier, fullFlightNumber } from './airlines.ts';
-import { splitCodes } from './airports.ts';
+import { airportAsShown, splitCodes } from './airports.ts';
 import { type Moment, splitMoment, splitTime } from './dates.ts';
 import { type Doubted, notesWith, readDetails, shortened } from './details.ts';
 import { type Entry, isOurs } from './entry.ts';
@@ -121,7 +121,9 @@ export function readEntry(entry: Entry, lookups: Lookups): ReadRow | Problem {
   const day = splitMoment(entry.date).day || splitTime(entry.departs).day;
   const ends = [entry.from ?? '', entry.to ?? ''];
   const problem = (message: string, airports?: string[]): Problem => {
-    const route = ends.some(Boolean) && ends.map((end) => splitCodes(end)?.iata || shortened(end) || '?').join(' → ');
+    const route =
+      ends.some(Boolean) &&
+      ends.map((end) => splitCodes(end)?.iata || shortened(airportAsShown(end)) || '?').join(' → ');
     return { line: entry.line, message, row: joinDetails(day, route), ...(airports && { airports }) };
   };
   if (entry.leftOut) return problem(entry.leftOut);
@@ -137,7 +139,10 @@ export function readEntry(entry: Entry, lookups: Lookups): ReadRow | Problem {
   const [from, to] = [airportOf(entry, 'from', when.date, lookups), airportOf(entry, 'to', when.date, lookups)];
   if (!from || !to) {
     const unknown = [...new Set(ends.filter((_, end) => ![from, to][end]))];
-    return problem(`Godwit can’t tell which airport ${unknown.map(quoted).join(' or ')} is.`, unknown);
+    return problem(
+      `Godwit can’t tell which airport ${unknown.map(airportAsShown).map(quoted).join(' or ')} is.`,
+      unknown,
+    );
   }
   if (from.id === to.id) return problem(`It starts and ends at the same airport, ${from.code}.`);
   const row = rowOf(entry, when, from, to, lookups);

@@ -65,10 +65,6 @@ function translate(written: string, { months, weekdays }: Language): string[] {
   });
 }
 
-export function hasWords(day: string): boolean {
-  return day.search(WORD) >= 0;
-}
-
 /**
  * Gives the ways that a date could be put in English. `days` are all of a file's dates, which show its language:
  * listopad is October in Croatian and November in Polish.
@@ -76,6 +72,9 @@ export function hasWords(day: string): boolean {
 export function monthTranslatorFor(days: readonly string[]): (day: string) => string[] {
   let likeliest: Language[] | undefined;
   return (day) => {
+    // The languages take a moment to load, so a cell such as "Total" doesn't ask for them.
+    const words = /\d/.test(day) ? wordsIn(day) : [];
+    if (!words.some((word) => allLanguages().some(({ months }) => months.has(word)))) return [];
     likeliest ??= likeliestFor(new Set(days.flatMap(wordsIn)));
     const translated = (among: Language[]): string[] => [...new Set(among.flatMap((one) => translate(day, one)))];
     const found = translated(likeliest);

@@ -8,6 +8,7 @@ import { layoutOf } from './formats/layouts.ts';
 const DELIMITERS = [',', ';', '\t', '|'];
 const OPENING = { characters: 32 * 1024, lines: 100 };
 const MOST_COLUMNS = 200;
+const LONGEST_SAMPLE = 32;
 const YES = /^(true|yes|y|x|1|cancel+ed)$/i;
 const LIKE_A_DATE = /^\s*(\d{1,4}[-/. ]\w{1,9}[-/. ]\d{1,4})\b/;
 
@@ -66,7 +67,7 @@ export function readTable(text: string, chosen: Columns | undefined): Source {
 
   if (layout.format !== 'spreadsheet') return { format: layout.format, entries: entries() };
   const samples = headings.map((_, place) =>
-    shortened(below.map(({ cells }) => cells[place]?.trim()).find(Boolean) ?? ''),
+    shortened(below.map(({ cells }) => cells[place]?.trim()).find(Boolean) ?? '', LONGEST_SAMPLE),
   );
   const table = { line: Math.max(line, 1), headings, samples, columns, complete: hasDateAndAirports(columns) };
   return { format: layout.format, entries: entries(), table };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type Envelope, optional, text } from './fields.ts';
 
-export const UNITS = ['km', 'mi'] as const;
+const UNITS = ['km', 'mi'] as const;
 export type Units = (typeof UNITS)[number];
 
 export const userSchema = z.object({

@@ -21,7 +21,8 @@ import { ImportProgress } from './import-progress';
 import { ImportQuestions } from './import-questions';
 import { ImportSummary } from './import-summary';
 import { saveImport } from './last-import';
-import { reviewItemsOf, ReviewRow } from './review-list';
+import { reviewItemsOf } from './review-items';
+import { ReviewRow } from './review-row';
 import type { Reading } from './use-reading';
 
 type Props = {
@@ -78,7 +79,7 @@ export function ImportPreview({ reading, progress, onAnswer, onChoose }: Props):
       <FlashList
         // It may hold nothing to press, and the keyboard still has to scroll it.
         tabIndex={0}
-        data={isOpen ? [] : reviewItemsOf(reading, plan.near, wanted)}
+        data={isOpen ? [] : reviewItemsOf(reading, plan, wanted)}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         maintainVisibleContentPosition={{ disabled: true }}

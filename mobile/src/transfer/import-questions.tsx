@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/card';
 import { ChoiceField } from '@/components/choice-field';
+import { Text } from '@/components/text';
+import { CORNERS } from '@/theme/tokens';
 
 type Props = { log: FlightLog; answers: Answers; onAnswer: (more: Answers) => void };
 
@@ -12,6 +14,9 @@ export function ImportQuestions({ log: { dateQuestion, travellers }, answers, on
   if (!dateQuestion && !travellers) return null;
   return (
     <Card style={styles.card}>
+      <Text role="heading" aria-level={2} size="title">
+        {dateQuestion && travellers ? 'Two questions first' : 'One question first'}
+      </Text>
       {dateQuestion && (
         <ChoiceField
           label={`Which day is ${dateQuestion.written}?`}
@@ -34,4 +39,4 @@ export function ImportQuestions({ log: { dateQuestion, travellers }, answers, on
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: 16, gap: 20 } });
+const styles = StyleSheet.create({ card: { padding: 20, gap: 16, borderRadius: CORNERS.lead } });

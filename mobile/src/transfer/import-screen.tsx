@@ -9,13 +9,13 @@ import { goBack, InnerHeader } from '@/components/header';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { askToConfirm } from '@/components/questions';
-import { Screen } from '@/components/screen';
 import { attempt } from '@/components/toast';
 import { useData } from '@/data/context';
 
 import { ImportPreview } from './import-preview';
 import { ImportProgress } from './import-progress';
 import { undoImport, useLastImport } from './last-import';
+import { TwoPanes } from './two-panes';
 import { useReading } from './use-reading';
 
 const WHERE_TO_EXPORT: Record<Format, string> = {
@@ -31,6 +31,16 @@ const WHERE_TO_EXPORT: Record<Format, string> = {
   jetlovers: 'My flights, then CSV Export',
   godwit: 'The spreadsheet from Export & Share',
 };
+
+function Sources(): ReactNode {
+  return (
+    <RowGroup label="Where to find your file">
+      {Object.entries(WHERE_TO_EXPORT).map(([format, where]) => (
+        <ListRow key={format} title={FORMAT_NAMES[format as Format]} detail={where} />
+      ))}
+    </RowGroup>
+  );
+}
 
 function LastImport(): ReactNode {
   const data = useData();
@@ -62,10 +72,10 @@ export function ImportScreen(): ReactNode {
       <ImportPreview key={reading.file.id} reading={reading} progress={progress} onAnswer={answer} onChoose={choose} />
     );
   return (
-    <Screen header={<InnerHeader title="Import" onBack={() => goBack('/more')} />}>
+    <TwoPanes header={<InnerHeader title="Import" onBack={() => goBack('/more')} />} aside={<Sources />}>
       <EmptyState
         icon="download"
-        title="Bring your flights with you"
+        title="Bring your flights"
         steps={[
           ['file-text', 'Choose an export from another app, or your own spreadsheet.'],
           ['eye', 'See what it holds before anything is saved.'],
@@ -78,11 +88,6 @@ export function ImportScreen(): ReactNode {
         <Button label="Choose file" busy={progress !== undefined} onPress={choose} />
       </EmptyState>
       <LastImport />
-      <RowGroup label="Where to find your file">
-        {Object.entries(WHERE_TO_EXPORT).map(([format, where]) => (
-          <ListRow key={format} title={FORMAT_NAMES[format as Format]} detail={where} />
-        ))}
-      </RowGroup>
-    </Screen>
+    </TwoPanes>
   );
 }

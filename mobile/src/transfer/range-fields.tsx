@@ -1,34 +1,37 @@
 import { type ExportRange, rangeErrors } from '@godwit/core/export';
+import { type Log, yearsOf } from '@godwit/core/flights';
 import type { Trip } from '@godwit/core/records';
 import type { ReactNode } from 'react';
 
 import { DateField } from '@/components/date-field';
+import { SideBySide } from '@/components/form-layout';
 import { showMenu } from '@/components/menu';
 import { PickerField } from '@/components/picker-field';
 import { Segmented } from '@/components/segmented';
 import { Column } from '@/components/stack';
 import { chooseTrip } from '@/components/trip-field';
+import { useRecords } from '@/data/records';
 
 const KINDS = { all: 'All time', year: 'Year', dates: 'Dates' };
 
 const rangeOfTrip = (trip: Trip | undefined): ExportRange =>
   trip ? { kind: 'trip', id: trip.id, name: trip.name } : { kind: 'all' };
 
-type Props = {
-  range: ExportRange;
-  onChange: (range: ExportRange) => void;
-  /** The years and the trips that have flights, the latest first. */
-  years: number[];
-  trips: Trip[];
-};
+type Props = { range: ExportRange; onChange: (range: ExportRange) => void; log: Log };
 
-export function RangeFields({ range, onChange, years, trips }: Props): ReactNode {
+/** Offers the years and trips that have flights. Each starts at the latest that has been flown. */
+export function RangeFields({ range, onChange, log }: Props): ReactNode {
   const errors = rangeErrors(range);
+  const years = yearsOf(log.legs);
+  const tripIds = new Set(log.legs.map(({ flight }) => flight.tripId));
+  const trips = useRecords('trips')
+    .filter(({ id }) => tripIds.has(id))
+    .sort((a, b) => b.startDate.localeCompare(a.startDate));
   const firstOfKind: Record<string, ExportRange> = {
     all: { kind: 'all' },
-    year: { kind: 'year', year: years[0] },
+    year: { kind: 'year', year: log.flown.at(-1)?.year ?? years[0] },
     dates: { kind: 'dates' },
-    trip: rangeOfTrip(trips[0]),
+    trip: rangeOfTrip(trips.find(({ startDate }) => startDate <= log.today) ?? trips[0]),
   };
   const chooseYear = (chosen: number): void =>
     showMenu({
@@ -61,7 +64,7 @@ export function RangeFields({ range, onChange, years, trips }: Props): ReactNode
         />
       )}
       {range.kind === 'dates' && (
-        <>
+        <SideBySide least={200}>
           <DateField
             label="First day"
             optional
@@ -78,7 +81,7 @@ export function RangeFields({ range, onChange, years, trips }: Props): ReactNode
             error={errors.end}
             onChange={(end) => onChange({ ...range, end: end || undefined })}
           />
-        </>
+        </SideBySide>
       )}
     </Column>
   );
