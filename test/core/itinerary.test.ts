@@ -96,7 +96,7 @@ describe('an itinerary', () => {
   test('a trip of centuries lists only the days that matter', () => {
     expect(daysOf(japan, whole, '2026-11-13')).toHaveLength(15);
     expect(daysOf(trip('Long', '1900-01-01', '9999-12-31'), whole, '2026-11-13').join(' ')).toBe(
-      '1900-01-01 2026-11-10 2026-11-11 2026-11-12 2026-11-13 2026-11-20 9999-12-31',
+      '1900-01-01 2026-11-09 2026-11-10 2026-11-11 2026-11-12 2026-11-13 2026-11-20 2026-11-23 9999-12-31',
     );
   });
 

@@ -60,11 +60,14 @@ export function itineraryOn({ stays, homeward }: Itinerary, date: string): Itine
 }
 
 /** The days to choose from. A trip of many months lists only today and the days that have something on them. */
-export function daysOf(trip: TripDates, { stays }: Itinerary, today: string): string[] {
+export function daysOf(trip: TripDates, { stays, homeward }: Itinerary, today: string): string[] {
   const length = daysBetween(trip.startDate, trip.endDate) + 1;
   if (length <= MOST_DAYS_LISTED) return Array.from({ length }, (_, index) => addDays(trip.startDate, index));
   const marked = stays.flatMap(({ arrive, attractions }) => [arrive, ...attractions.map(({ day }) => day)]);
-  return [...new Set([trip.startDate, trip.endDate, today, ...marked])]
+  const flown = [...stays.flatMap(({ legs }) => legs), ...homeward]
+    .filter(isDatedToTheDay)
+    .map(({ flight }) => flight.date);
+  return [...new Set([trip.startDate, trip.endDate, today, ...marked, ...flown])]
     .flatMap((date) => (date && isDuring(trip, date) ? date : []))
     .sort();
 }

@@ -1,3 +1,4 @@
+import { daysBetween } from '@godwit/core/calendar';
 import { routeLabel } from '@godwit/core/flights';
 import { formatDateAs } from '@godwit/core/format';
 import { type Itinerary, itineraryOn } from '@godwit/core/trips';
@@ -17,13 +18,13 @@ type Day = { date?: string; name: string; top: string; main: string; where: stri
 
 const WHOLE_TRIP: Day = { name: 'Whole trip', top: 'Whole', main: 'trip', where: '', planned: false };
 
-function dayOf(itinerary: Itinerary, date: string, today: string): Day {
+function dayOf(itinerary: Itinerary, date: string, today: string, skipsDays: boolean): Day {
   const { stays, homeward } = itineraryOn(itinerary, date);
-  const top = date === today ? 'Today' : formatDateAs(date, 'EEE');
+  const weekday = date === today ? 'Today' : formatDateAs(date, 'EEE');
   return {
     date,
-    name: `${top} ${formatDateAs(date, 'd MMM')}`,
-    top,
+    name: `${weekday} ${formatDateAs(date, 'd MMM')}`,
+    top: skipsDays && date !== today ? formatDateAs(date, 'MMM') : weekday,
     main: formatDateAs(date, 'd'),
     where: (stays.length > 0 ? stays.map(({ city }) => city) : homeward.map(routeLabel)).join(', '),
     planned:
@@ -86,6 +87,7 @@ export function DayPicker({ itinerary, dates, today, chosen, onChoose, rail = fa
   const scroller = useRef<ScrollView>(null);
   // It opens on the chosen day, with the two before it still in sight.
   const [skipped] = useState(() => Math.max(0, dates.indexOf(chosen ?? '') - 1));
+  const skipsDays = daysBetween(dates[0], dates[dates.length - 1]) >= dates.length;
   const offset = rail ? { y: skipped * RAIL_ROW } : { x: skipped * (CHIP.width + GAP) };
   return (
     <ScrollView
@@ -98,7 +100,7 @@ export function DayPicker({ itinerary, dates, today, chosen, onChoose, rail = fa
       style={rail ? styles.rail : styles.strip}
       contentContainerStyle={rail ? styles.rows : styles.chips}
     >
-      {[WHOLE_TRIP, ...dates.map((date) => dayOf(itinerary, date, today))].map((day) => (
+      {[WHOLE_TRIP, ...dates.map((date) => dayOf(itinerary, date, today, skipsDays))].map((day) => (
         <DayButton
           key={day.date ?? day.name}
           day={day}
