@@ -7,17 +7,20 @@ import { Button } from '@/components/button';
 import { Logo } from '@/components/logo';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
-import { Column } from '@/components/stack';
+import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { watchNetwork } from '@/device/network';
+import { useIsAtLeast } from '@/theme/layout';
 
 import { awaitCode, forgetExpiredCode, useAwaitedCode } from './challenge';
 import { CodeForm } from './code-form';
 import { EmailForm } from './email-form';
+import { MigrationPicture } from './migration-picture';
 import { ProviderButtons } from './provider-buttons';
 
 export function SignInScreen(): ReactNode {
   const { serverUrl } = useServices();
+  const wide = useIsAtLeast('desktop');
   const { lapsedEmail } = useSession();
   const { challenge } = useAwaitedCode();
   useLayoutEffect(forgetExpiredCode, []);
@@ -28,7 +31,7 @@ export function SignInScreen(): ReactNode {
     [serverUrl],
   );
 
-  return (
+  const form = (
     <Screen width="form" contentStyle={styles.centred}>
       <Logo size={56} />
       {challenge ? (
@@ -57,6 +60,12 @@ export function SignInScreen(): ReactNode {
         </>
       )}
     </Screen>
+  );
+  return (
+    <Row grow align="stretch">
+      <Column grow>{form}</Column>
+      {wide && <MigrationPicture />}
+    </Row>
   );
 }
 

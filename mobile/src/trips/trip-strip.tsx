@@ -9,10 +9,11 @@ import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useRecords } from '@/data/records';
+import { ON_FILL } from '@/theme/tints';
 import { CORNERS } from '@/theme/tokens';
 
 import { openTrip } from './actions';
-import { ON_TRIP_FILL, useTripColours } from './trip-colours';
+import { useTripColours } from './trip-colours';
 
 /** A trip in its own colour, at the head of a card. Set `alone` when no flights follow it. */
 export function TripStrip({
@@ -32,7 +33,7 @@ export function TripStrip({
       style={[styles.strip, alone && styles.alone, { backgroundColor: fill }]}
       activeStyle={styles.active}
     >
-      <Icon name="briefcase" tint={ON_TRIP_FILL} />
+      <Icon name="briefcase" tint={ON_FILL} />
       <Column grow>
         <Text weight={600} numberOfLines={1} style={styles.text}>
           {name}
@@ -45,7 +46,7 @@ export function TripStrip({
           )}
         </Text>
       </Column>
-      <Icon name="chevron-right" tint={ON_TRIP_FILL} />
+      <Icon name="chevron-right" tint={ON_FILL} />
     </Touchable>
   );
 }
@@ -61,5 +62,5 @@ const styles = StyleSheet.create({
   },
   alone: { marginBottom: 8, borderRadius: CORNERS.card },
   active: { filter: 'brightness(0.9)' },
-  text: { color: ON_TRIP_FILL },
+  text: { color: ON_FILL },
 });
