@@ -10,6 +10,7 @@ import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { InnerHeader } from '@/components/header';
 import { Notice } from '@/components/notice';
+import { Paged } from '@/components/paged';
 import { askToConfirm } from '@/components/questions';
 import { Screen } from '@/components/screen';
 import { Column, Row } from '@/components/stack';
@@ -18,7 +19,7 @@ import { attempt } from '@/components/toast';
 import { useData } from '@/data/context';
 import { useSyncState } from '@/data/syncing';
 
-const MOST_SHOWN = 50;
+const PAGE_SIZE = 50;
 
 function titleOf({ entity, record }: Queued): string {
   if (entity === 'flights' && !record.deletedAt) return routeLabel(legOf(record as Flight));
@@ -81,14 +82,14 @@ function RefusedChange({ change }: { change: Queued }): ReactNode {
 export function UnsyncedScreen(): ReactNode {
   const refused = useSyncState(({ queue }) => queue).filter(({ refusal }) => refusal);
   return (
-    <Screen header={<InnerHeader title="Couldn’t sync" subtitle="These are saved on this device only" />}>
+    <Screen header={<InnerHeader title="Couldn’t sync" subtitle={refused.length > 0 && 'Saved on this device only'} />}>
       {refused.length === 0 && (
         <EmptyState icon="check" title="Nothing needs a look" message="The server has refused none of your changes." />
       )}
       <Column gap={12}>
-        {refused.slice(0, MOST_SHOWN).map((change) => (
-          <RefusedChange key={change.key} change={change} />
-        ))}
+        <Paged rows={refused} pageSize={PAGE_SIZE}>
+          {(shown) => shown.map((change) => <RefusedChange key={change.key} change={change} />)}
+        </Paged>
       </Column>
     </Screen>
   );

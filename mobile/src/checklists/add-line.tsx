@@ -1,14 +1,12 @@
 import { readLines, type Starter } from '@godwit/core/checklists';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
 import { messageOf } from '@/api/errors';
+import { ActionBar } from '@/components/action-bar';
 import { IconButton } from '@/components/icon-button';
 import { useLeaveGuard } from '@/components/leave-guard';
-import { columnStyle } from '@/components/screen';
 import { TextField } from '@/components/text-field';
-import { themedStyles } from '@/theme/theme';
 
 import { chooseCategory } from './choose-category';
 
@@ -16,8 +14,6 @@ type Props = { lines: Starter['items']; onAdd: (lines: Starter['items']) => Prom
 
 /** The field at the foot of a list. It stays ready for the next item, and pasted lines become an item each. */
 export function AddLine({ lines, onAdd }: Props): ReactNode {
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const [typed, setTyped] = useState('');
   const [category, setCategory] = useState<string | null>(null);
   const [error, setError] = useState<string>();
@@ -33,51 +29,46 @@ export function AddLine({ lines, onAdd }: Props): ReactNode {
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(bottom, 12) }]}>
-      <View style={columnStyle()}>
-        <TextField
-          label={category ? `Add to ${category}` : 'Add an item'}
-          placeholder="Passport"
-          // A one-line field would drop the line breaks from pasted text.
-          multiline
-          submitBehavior="submit"
-          value={typed}
-          error={error}
-          onChange={(text) => (text.includes('\n') && !typed.includes('\n') ? add(text) : setTyped(text))}
-          onSubmitEditing={() => add(typed)}
-          onKeyPress={(event) => {
-            const { key, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
-            if (process.env.EXPO_OS !== 'web' || key !== 'Enter' || isComposing) return;
-            event.preventDefault();
-            add(typed);
-          }}
-          style={styles.input}
-          trailing={
-            <>
-              <IconButton
-                kind="bare"
-                icon="tag"
-                colour={category ? 'primary' : 'secondary'}
-                label="Choose a category"
-                onPress={() => chooseCategory(lines, category, setCategory)}
-              />
-              <IconButton
-                kind="bare"
-                icon="plus-circle"
-                colour="primary"
-                label="Add item"
-                disabled={!typed.trim()}
-                onPress={() => add(typed)}
-              />
-            </>
-          }
-        />
-      </View>
-    </View>
+    <ActionBar>
+      <TextField
+        label={category ? `Add to ${category}` : 'Add an item'}
+        placeholder="Passport"
+        // A one-line field would drop the line breaks from pasted text.
+        multiline
+        submitBehavior="submit"
+        value={typed}
+        error={error}
+        onChange={(text) => (text.includes('\n') && !typed.includes('\n') ? add(text) : setTyped(text))}
+        onSubmitEditing={() => add(typed)}
+        onKeyPress={(event) => {
+          const { key, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
+          if (process.env.EXPO_OS !== 'web' || key !== 'Enter' || isComposing) return;
+          event.preventDefault();
+          add(typed);
+        }}
+        style={styles.input}
+        trailing={
+          <>
+            <IconButton
+              kind="bare"
+              icon="tag"
+              colour={category ? 'primary' : 'secondary'}
+              label="Choose a category"
+              onPress={() => chooseCategory(lines, category, setCategory)}
+            />
+            <IconButton
+              kind="bare"
+              icon="plus-circle"
+              colour="primary"
+              label="Add item"
+              disabled={!typed.trim()}
+              onPress={() => add(typed)}
+            />
+          </>
+        }
+      />
+    </ActionBar>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
-  bar: { paddingTop: 8, borderTopWidth: 1, borderTopColor: colours.divider, backgroundColor: colours.card },
-  input: { minHeight: 49, height: 49 },
-}));
+const styles = StyleSheet.create({ input: { minHeight: 49, height: 49 } });

@@ -112,7 +112,15 @@ export function LineRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4, paddingVertical: 2 },
   unticked: { paddingLeft: 8 },
-  words: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, padding: 4, justifyContent: 'center', outlineOffset: -2 },
+  words: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: 4,
+    paddingVertical: 6,
+    justifyContent: 'center',
+    outlineOffset: -2,
+  },
   done: { textDecorationLine: 'line-through' },
   more: { marginRight: -8 },
 });

@@ -12,6 +12,8 @@ type Props = { text: string; onSave: (text: string) => Promise<void>; onClose: (
 export function RenameField({ text, onSave, onClose }: Props): ReactNode {
   const styles = useStyles();
   const [typed, setTyped] = useState(text);
+  // A browser would start at the beginning of the text.
+  const [caret] = useState(process.env.EXPO_OS === 'web' ? { start: text.length } : undefined);
   const unsaved = useRef(false);
 
   async function save(): Promise<void> {
@@ -39,6 +41,7 @@ export function RenameField({ text, onSave, onClose }: Props): ReactNode {
         scrollEnabled={false}
         returnKeyType="done"
         value={typed}
+        selection={caret}
         onChangeText={(next) => {
           unsaved.current = true;
           setTyped(next.replace(/\s*\n\s*/g, ' '));

@@ -13,15 +13,17 @@ type Props = TouchableProps & {
   label: string;
   icon?: IconName;
   /** Makes the chip one of a set of choices. */ selected?: boolean;
+  /** Makes it a button that opens its choices, which `selected` then only colours. */
+  opensMenu?: boolean;
 };
 
-export function Chip({ label, icon, selected, style, ...props }: Props): ReactNode {
+export function Chip({ label, icon, selected, opensMenu, style, ...props }: Props): ReactNode {
   const styles = useStyles();
   const ink = selected ? 'onPrimary' : 'text';
   return (
     <Touchable
-      role={selected === undefined ? 'button' : 'radio'}
-      aria-checked={selected}
+      role={selected === undefined || opensMenu ? 'button' : 'radio'}
+      aria-checked={opensMenu ? undefined : selected}
       haptic="choice"
       hitSlop={4}
       style={[styles.chip, selected && styles.selected, style]}
@@ -32,6 +34,7 @@ export function Chip({ label, icon, selected, style, ...props }: Props): ReactNo
       <Text size="label" weight={600} colour={ink} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
+      {opensMenu && <Icon name="chevron-down" size={16} colour={ink} />}
     </Touchable>
   );
 }

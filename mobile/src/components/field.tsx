@@ -32,7 +32,14 @@ export function useField<Values extends FieldValues, Name extends FieldPath<Valu
 }
 
 /** A label above, and a hint below that an error replaces. */
-export function Field({ label, optional, hint, error, children }: Labelled & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  optional,
+  hint,
+  error,
+  below,
+  children,
+}: Labelled & { below?: ReactNode; children: ReactNode }): ReactNode {
   return (
     <Column gap={6}>
       <Text size="label" weight={600}>
@@ -55,6 +62,7 @@ export function Field({ label, optional, hint, error, children }: Labelled & { c
           </Text>
         )
       )}
+      {below}
     </Column>
   );
 }
@@ -62,7 +70,12 @@ export function Field({ label, optional, hint, error, children }: Labelled & { c
 /** The outlined box of an input. */
 export function InputBox({ focused, wrong, ...props }: ViewProps & { focused?: boolean; wrong?: boolean }): ReactNode {
   const styles = useStyles();
-  return <View {...props} style={[styles.box, focused && styles.focused, wrong && styles.wrong]} />;
+  return (
+    <View
+      {...props}
+      style={[styles.box, focused && styles.focused, wrong && styles.wrong, focused && wrong && styles.ringed]}
+    />
+  );
 }
 
 const useStyles = themedStyles((colours) => ({
@@ -77,4 +90,5 @@ const useStyles = themedStyles((colours) => ({
   },
   focused: { borderColor: colours.primary, boxShadow: `0 0 0 2px ${colours.primaryFaded}` },
   wrong: { borderColor: colours.red },
+  ringed: { boxShadow: `0 0 0 1px ${colours.red}` },
 }));

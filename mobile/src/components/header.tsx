@@ -1,6 +1,6 @@
 import { type Href, router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { TOUCH_SIZE } from '@/theme/tokens';
 
@@ -34,17 +34,23 @@ type InnerProps = Props & {
   onBack?: () => void;
 };
 
+// Rough widths: a letter of a title, a round button with its gap, and the page's margins.
+const WIDTHS = { letter: 11, button: TOUCH_SIZE + 8, margins: 44 };
+
 /** The heading of a screen that is opened from another. */
 export function InnerHeader({ title, subtitle, closes, onBack = goBack, children }: InnerProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const room = width - WIDTHS.margins - WIDTHS.button * (1 + Children.toArray(children).length);
+  const fits = title.length * WIDTHS.letter * fontScale <= room;
   return (
     <Row gap={8} style={styles.header}>
       <IconButton icon={closes ? 'x' : 'chevron-left'} label={closes ? 'Close' : 'Back'} onPress={onBack} />
       <Column grow style={styles.titles}>
-        <Text role="heading" size="title" numberOfLines={2}>
+        <Text role="heading" size={fits ? 'title' : 'body'} weight={600} numberOfLines={2}>
           {title}
         </Text>
         {typeof subtitle === 'string' ? (
-          <Text size="label" colour="secondary" numberOfLines={2}>
+          <Text size={fits ? 'label' : 'detail'} colour="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : (

@@ -8,7 +8,8 @@ import { LIST_FOOT, LIST_PADDING, WIDTHS } from '@/theme/tokens';
 
 import { Scroller } from './scroller';
 
-type Width = keyof typeof WIDTHS;
+export type Width = keyof typeof WIDTHS;
+export type Refresh = { refreshing: boolean; onRefresh: () => void };
 
 /** The centred, padded column of a screen. In a virtualised list, give it to each row. */
 export function columnStyle(width: Width = 'list'): ViewStyle {
@@ -26,7 +27,7 @@ type Props = {
   width?: Width;
   /** Set it false when the content is a list that scrolls by itself. */
   scroll?: boolean;
-  refresh?: { refreshing: boolean; onRefresh: () => void };
+  refresh?: Refresh;
   contentStyle?: StyleProp<ViewStyle>;
   /** Stays in place below or over the content, such as a floating button. */
   footer?: ReactNode;

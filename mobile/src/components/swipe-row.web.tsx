@@ -13,7 +13,7 @@ export function SwipeRow({ name, onDelete, onMore, children }: SwipeRowProps): R
   const [focused, setFocused] = useState(false);
   return (
     <div
-      style={{ display: 'grid', position: 'relative', gridTemplateColumns: 'minmax(0, 1fr)' }}
+      style={{ display: 'grid', position: 'relative', gridTemplateColumns: 'minmax(0, 1fr) auto' }}
       onPointerEnter={({ pointerType }) => setHovered(pointerType === 'mouse')}
       onPointerLeave={() => setHovered(false)}
       onFocus={({ target }) => setFocused(target.matches(':focus-visible'))}
@@ -21,7 +21,7 @@ export function SwipeRow({ name, onDelete, onMore, children }: SwipeRowProps): R
     >
       {children}
       {(hovered || focused) && (
-        <View style={styles.place}>
+        <View style={onMore ? styles.beside : styles.over}>
           {onMore ? (
             <IconButton
               icon="more-horizontal"
@@ -47,7 +47,9 @@ export function SwipeRow({ name, onDelete, onMore, children }: SwipeRowProps): R
 }
 
 const useStyles = themedStyles((colours) => ({
-  place: { position: 'absolute', top: 0, right: 10, height: '100%', maxHeight: 84, justifyContent: 'center' },
+  // A row with a menu has figures at its end, which move aside. Wrapping text would jump, so the bin lies over it.
+  beside: { paddingRight: 10, justifyContent: 'center', backgroundColor: colours.quiet },
+  over: { position: 'absolute', top: 0, right: 10, height: '100%', maxHeight: 84, justifyContent: 'center' },
   button: { width: 34, height: 34, backgroundColor: colours.card, boxShadow: colours.floatShadow },
   active: { backgroundColor: colours.primaryTint },
 }));

@@ -14,7 +14,7 @@ export type TextFieldProps = Labelled &
   Omit<TextInputProps, 'value' | 'onChange'> & {
     /** A button inside the box, at its right. */
     trailing?: ReactNode;
-    /** Shown between the box and the hint. */
+    /** Shown last, so that a hint or an error stays beside the box. */
     below?: ReactNode;
   };
 
@@ -38,7 +38,7 @@ export function TextField({
   const submit = use(SubmitContext);
   const [focused, setFocused] = useState(false);
   return (
-    <Field label={label} optional={optional} hint={hint} error={error}>
+    <Field label={label} optional={optional} hint={hint} error={error} below={below}>
       <InputBox focused={focused} wrong={Boolean(error)}>
         <TextInput
           ref={onMount}
@@ -62,7 +62,6 @@ export function TextField({
         />
         {trailing}
       </InputBox>
-      {below}
     </Field>
   );
 }

@@ -1,14 +1,10 @@
 import type { Leg } from '@godwit/core/flights';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { CardSlice } from '@/components/card';
+import { CardList } from '@/components/card-list';
 import { InnerHeader } from '@/components/header';
-import { columnStyle, Screen } from '@/components/screen';
-import { Column } from '@/components/stack';
+import { Screen } from '@/components/screen';
 import { useToday } from '@/data/today';
-import { LIST_FOOT } from '@/theme/tokens';
 
 import { FlightRow } from './flight-row';
 
@@ -19,20 +15,11 @@ export function FlightList({ title, subtitle, legs }: Props): ReactNode {
   const today = useToday();
   return (
     <Screen scroll={false} header={<InnerHeader title={title} subtitle={subtitle} />}>
-      <FlashList
-        data={[...legs].reverse()}
-        keyExtractor={({ flight }) => flight.id}
-        contentContainerStyle={styles.content}
-        renderItem={({ item, index }) => (
-          <Column style={columnStyle()}>
-            <CardSlice opens={index === 0} closes={index === legs.length - 1}>
-              <FlightRow leg={item} today={today} />
-            </CardSlice>
-          </Column>
-        )}
+      <CardList
+        rows={[...legs].reverse()}
+        keyOf={({ flight }) => flight.id}
+        renderRow={(leg) => <FlightRow leg={leg} today={today} />}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingTop: 8, paddingBottom: LIST_FOOT } });

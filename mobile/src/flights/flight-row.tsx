@@ -10,7 +10,6 @@ import {
 import type { ReactNode } from 'react';
 
 import { CalendarTile } from '@/components/calendar-tile';
-import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/stack';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
@@ -20,6 +19,7 @@ import { useUnits } from '@/data/units';
 import { themedStyles } from '@/theme/theme';
 
 import { openFlight, showFlightMenu } from './actions';
+import { RouteCodes } from './route-codes';
 
 const MENU_ACTION = [{ name: 'longpress', label: 'Edit, repeat or delete' }];
 
@@ -83,11 +83,9 @@ export function FlightRow({
       <CalendarTile {...tileOf(leg, inMonth)} />
       <Column grow>
         <Row gap={8}>
-          <Row grow gap={8}>
-            <Text weight="mono">{from.code}</Text>
-            <Icon name="plane" size={15} colour="primaryFaded" />
-            <Text weight="mono">{to.code}</Text>
-          </Row>
+          <Column grow>
+            <RouteCodes leg={leg} />
+          </Column>
           {upcoming ? (
             <Tag label={formatCountdown(today, flight.date)} />
           ) : (

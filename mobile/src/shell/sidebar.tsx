@@ -5,25 +5,26 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { Logo } from '@/components/logo';
+import { openTab } from '@/components/navigation';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useProfile } from '@/data/records';
+import { addFlight } from '@/flights/actions';
 import { useIsAtLeast } from '@/theme/layout';
 import { themedStyles } from '@/theme/theme';
 import { CORNERS, TOUCH_SIZE } from '@/theme/tokens';
 
 import { isFormRoute } from './form-routes';
 import { SectionLink } from './section-link';
-import { type Section, useSections } from './sections';
+import { useSections } from './sections';
 
 const INSIDE_A_TRIP = /^\/trips\/[\da-f-]{36}/;
 
-const addFlight = (): void => router.push('/flights/edit');
-
-function open({ href }: Section): void {
-  if (router.canDismiss()) router.dismissTo(href);
-  else router.navigate(href);
+/** The section that a screen outside the tabs counts under when it is opened by its address. */
+function homeOf(path: string): string {
+  if (/^\/(flights|routes)/.test(path)) return 'timeline';
+  return /^\/(stops|attractions|photos)/.test(path) ? 'trips' : 'more';
 }
 
 /** A wide browser's navigation: a sidebar, or an icon rail where the page needs the room. */
@@ -39,7 +40,7 @@ export function Sidebar(): ReactNode {
 
   // A screen that belongs to no section, such as a flight, keeps lit the one that it was opened from.
   const here = sections.find(({ href }) => href === `/${path.split('/')[1]}`)?.route;
-  const [current, setCurrent] = useState(here ?? (/^\/(flights|routes)/.test(path) ? 'timeline' : 'more'));
+  const [current, setCurrent] = useState(here ?? homeOf(path));
   if (here && here !== current) setCurrent(here);
 
   return (
@@ -60,7 +61,7 @@ export function Sidebar(): ReactNode {
             section={section}
             current={section.route === current}
             labelSize={full ? 'body' : undefined}
-            onPress={() => open(section)}
+            onPress={() => openTab(section.href)}
             style={[styles.item, section.route === current && styles.current]}
             activeStyle={section.route !== current && styles.hovered}
           />

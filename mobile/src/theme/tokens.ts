@@ -100,4 +100,5 @@ export const LONG_PRESS_MS = 350;
 /** Room at the foot of a list, to clear the floating button. */
 export const LIST_FOOT = 110;
 export const LIST_PADDING = 20;
-export const WIDTHS = { form: 480, list: 560, content: 720, page: 1180 } as const;
+/** The most that content takes, without its padding. */
+export const WIDTHS = { form: 480, list: 560, content: 720, page: 1068 } as const;

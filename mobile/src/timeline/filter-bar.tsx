@@ -29,9 +29,7 @@ export function FilterBar({ log, filter, onChange }: Props): ReactNode {
         return (
           <Chip
             key={field}
-            role="button"
-            aria-checked={undefined}
-            icon="chevron-down"
+            opensMenu
             label={chosen ?? title}
             selected={chosen !== undefined}
             onPress={() => showMenu({ title, actions })}

@@ -6,6 +6,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { NOT_ANCHORED } from '@/components/card-list';
 import { Icon } from '@/components/icon';
 import { showMenu } from '@/components/menu';
 import { columnStyle } from '@/components/screen';
@@ -22,8 +23,6 @@ import { periodLabel } from './period-label';
 import { TimelineFlight } from './timeline-flight';
 
 const AT_ONCE = { minimumViewTime: 0, itemVisiblePercentThreshold: 1 };
-// With this on, a flight added at the top would be held above the edge, out of sight.
-const NOT_ANCHORED = { disabled: true };
 
 type Props = {
   log: Log;

@@ -1,3 +1,4 @@
+import { toBase64 } from '@godwit/core/files';
 import { formatTakenAt } from '@godwit/core/photos';
 import { formatPoint, nameOfPoint } from '@godwit/core/trips';
 import type { ReactNode } from 'react';
@@ -17,10 +18,9 @@ import { FillingImage } from '../photo-image';
 import type { Draft } from './use-drafts';
 
 function Preview({ jpeg }: { jpeg: Uint8Array }): ReactNode {
-  const encoded = btoa(Array.from(jpeg, (byte) => String.fromCharCode(byte)).join(''));
   return (
     <View aria-hidden style={styles.preview}>
-      <FillingImage uri={`data:image/jpeg;base64,${encoded}`} />
+      <FillingImage uri={`data:image/jpeg;base64,${toBase64(jpeg)}`} />
     </View>
   );
 }

@@ -4,14 +4,20 @@ import { expiresTooSoon, inTrip } from '@godwit/core/trips';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/button';
 import { useRecords } from '@/data/records';
 import { useToday } from '@/data/today';
 import { DocumentRow } from '@/documents/document-row';
 
 import { askToLink } from '../link-sheet';
+import { SectionActions } from './section-actions';
 import { SectionList } from './section-list';
 import { useTrip } from './trip-context';
+
+const EMPTY = {
+  icon: 'shield',
+  title: 'No documents yet',
+  message: 'Keep its tickets, bookings and visas here, ready with no signal.',
+} as const;
 
 export function DocumentsSection(): ReactNode {
   const today = useToday();
@@ -37,16 +43,13 @@ export function DocumentsSection(): ReactNode {
       rows={own}
       keyOf={({ id }) => id}
       warningOf={(document) => expiresTooSoon(trip, document, today) && 'Expires before this trip ends'}
-      empty="Keep this trip’s tickets, bookings and visas here."
       renderRow={(document) => <DocumentRow document={document} />}
     >
-      <Button
-        kind="outlined"
-        icon="plus"
-        label="Add document"
-        onPress={() => router.push({ pathname: '/documents/edit', params: { tripId } })}
+      <SectionActions
+        empty={own.length === 0 && EMPTY}
+        add={{ label: 'Add document', onPress: () => router.push({ pathname: '/documents/edit', params: { tripId } }) }}
+        link={loose.length > 0 && { label: 'Link from your documents', onPress: link }}
       />
-      {loose.length > 0 && <Button kind="text" icon="link" label="Link from your documents" onPress={link} />}
     </SectionList>
   );
 }

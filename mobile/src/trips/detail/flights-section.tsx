@@ -3,7 +3,6 @@ import { fliesOutside, legsInTrip, unlinkedByNearness, unlinkedDuring } from '@g
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/button';
 import { showMenu } from '@/components/menu';
 import { SwipeRow } from '@/components/swipe-row';
 import { attempt } from '@/components/toast';
@@ -13,14 +12,22 @@ import { deleteFlight, editFlight } from '@/flights/actions';
 import { FlightRow } from '@/flights/flight-row';
 
 import { askToLink, flightOption } from '../link-sheet';
+import { SectionActions } from './section-actions';
 import { SectionList } from './section-list';
 import { useTrip } from './trip-context';
+
+const EMPTY = {
+  icon: 'plane',
+  title: 'No flights linked yet',
+  message: 'They take their place in the itinerary, between its stops.',
+} as const;
 
 export function FlightsSection(): ReactNode {
   const data = useData();
   const log = useLog();
   const trip = useTrip();
   const tripId = trip.id;
+  const legs = legsInTrip(log, tripId);
 
   const link = (): void =>
     askToLink({
@@ -50,10 +57,9 @@ export function FlightsSection(): ReactNode {
 
   return (
     <SectionList
-      rows={legsInTrip(log, tripId)}
+      rows={legs}
       keyOf={({ flight }) => flight.id}
       warningOf={(leg) => fliesOutside(trip, leg) && 'Outside this trip’s dates'}
-      empty="No flights in this trip yet."
       renderRow={(leg) => (
         <SwipeRow
           name={routeLabel(leg)}
@@ -64,13 +70,11 @@ export function FlightsSection(): ReactNode {
         </SwipeRow>
       )}
     >
-      <Button
-        kind="outlined"
-        icon="plus"
-        label="Add flight"
-        onPress={() => router.push({ pathname: '/flights/edit', params: { tripId } })}
+      <SectionActions
+        empty={legs.length === 0 && EMPTY}
+        add={{ label: 'Add flight', onPress: () => router.push({ pathname: '/flights/edit', params: { tripId } }) }}
+        link={legsInTrip(log, null).length > 0 && { label: 'Link from your log', onPress: link }}
       />
-      {legsInTrip(log, null).length > 0 && <Button kind="text" icon="link" label="Link from your log" onPress={link} />}
     </SectionList>
   );
 }

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
+import { NOT_ANCHORED } from '@/components/card-list';
 import { columnStyle } from '@/components/screen';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
@@ -19,11 +20,18 @@ import { useIsAtLeast } from '@/theme/layout';
 import { LIST_FOOT, LIST_PADDING } from '@/theme/tokens';
 
 import { askToLink } from '../link-sheet';
+import { SectionActions } from './section-actions';
 import { useTrip } from './trip-context';
 
 const TILE_MARGIN = 2;
 /** Kept short, since each tile that is drawn fetches its thumbnail. */
 const DRAWN_AHEAD = 60;
+
+const EMPTY = {
+  icon: 'image',
+  title: 'No photos yet',
+  message: 'Each one is pinned on your map where it was taken.',
+} as const;
 
 export function PhotosSection(): ReactNode {
   const trip = useTrip();
@@ -33,7 +41,7 @@ export function PhotosSection(): ReactNode {
   const [tablet, desktop] = [useIsAtLeast('tablet'), useIsAtLeast('desktop')];
   const photos = inTakenOrder(inTrip(all, tripId));
 
-  const add = (): void => router.push({ pathname: '/photos/add', params: { tripId } });
+  const add = { label: 'Add photos', onPress: () => router.push({ pathname: '/photos/add', params: { tripId } }) };
 
   function link(): void {
     const loose = inTakenOrder(inTrip(all, null));
@@ -53,19 +61,14 @@ export function PhotosSection(): ReactNode {
   }
 
   const header = (
-    <Column gap={12} style={styles.header}>
-      {photos.length > 0 ? (
+    <Column gap={12} style={photos.length > 0 && styles.header}>
+      {photos.length > 0 && (
         <Row gap={4}>
           <Text colour="secondary" style={styles.count}>
             {formatCount(photos.length, 'photo')}
           </Text>
-          <Button compact icon="plus" label="Add photos" onPress={add} />
+          <Button compact icon="plus" {...add} />
         </Row>
-      ) : (
-        <>
-          <Text colour="secondary">No photos yet. Each one is pinned on your map where it was taken.</Text>
-          <Button kind="outlined" icon="plus" label="Add photos" onPress={add} />
-        </>
       )}
       <UploadProgress />
     </Column>
@@ -81,11 +84,13 @@ export function PhotosSection(): ReactNode {
         renderItem={({ item }) => <PhotoTile photo={item} among={photos} style={styles.tile} />}
         ListHeaderComponent={header}
         ListFooterComponent={
-          inTrip(all, null).length > 0 ? (
-            <Button kind="text" icon="link" label="Link photos from your map" onPress={link} />
-          ) : null
+          <SectionActions
+            empty={photos.length === 0 && EMPTY}
+            add={photos.length === 0 ? add : undefined}
+            link={inTrip(all, null).length > 0 && { label: 'Link photos from your map', onPress: link }}
+          />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={NOT_ANCHORED}
         contentContainerStyle={styles.content}
         {...refresh}
       />
@@ -95,8 +100,8 @@ export function PhotosSection(): ReactNode {
 
 const styles = StyleSheet.create({
   unpadded: { paddingHorizontal: 0 },
-  content: { paddingHorizontal: LIST_PADDING - TILE_MARGIN, paddingBottom: LIST_FOOT },
-  header: { paddingHorizontal: TILE_MARGIN, paddingTop: 16, paddingBottom: 12 },
+  content: { paddingHorizontal: LIST_PADDING - TILE_MARGIN, paddingTop: 16, paddingBottom: LIST_FOOT },
+  header: { paddingHorizontal: TILE_MARGIN, paddingBottom: 16 },
   count: { flex: 1 },
   tile: { aspectRatio: 1, margin: TILE_MARGIN },
   small: { width: 44, height: 44 },

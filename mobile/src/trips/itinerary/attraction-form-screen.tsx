@@ -90,9 +90,7 @@ function AttractionForm({ trip, firstStop, firstDay, edited }: Props): ReactNode
           {...day}
         />
         <TextField label="Note" optional multiline placeholder="Go before eight, while it’s quiet" {...note} />
-        <RowGroup>
-          <SwitchRow title="Done" value={done.value === true} onChange={done.onChange} />
-        </RowGroup>
+        <RowGroup>{edited && <SwitchRow title="Done" value={done.value === true} onChange={done.onChange} />}</RowGroup>
       </FieldGroup>
       <FieldGroup title="Where" detail="A pin puts it on the trip’s map">
         {stops.length > 1 && <PickerField label="Stop" shown={stop.city} placeholder="" onPress={chooseStop} />}

@@ -5,13 +5,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useToday } from '@/data/today';
 import { useIsAtLeast } from '@/theme/layout';
 import { themedStyles } from '@/theme/theme';
 
+import { SectionActions } from '../detail/section-actions';
 import { SectionScroller } from '../detail/section-scroller';
 import { useTrip } from '../detail/trip-context';
 import { addStop } from './actions';
@@ -19,6 +19,12 @@ import { DayPicker } from './day-picker';
 import { ItineraryMap, MapPreview } from './itinerary-map';
 import { Plan } from './plan';
 import { useItinerary } from './use-itinerary';
+
+const EMPTY = {
+  icon: 'map-pin',
+  title: 'No stops yet',
+  message: 'Add the places on this trip in order, then what to see and do at each.',
+} as const;
 
 const chooseDay = (day = 'all'): void => router.setParams({ day });
 
@@ -31,16 +37,12 @@ export function ItinerarySection(): ReactNode {
   const whole = useItinerary(trip.id);
   const { day: asked = today } = useLocalSearchParams<{ day?: string }>();
 
+  const add = { label: 'Add stop', onPress: () => addStop(trip.id) };
+
   if (whole.stays.length === 0) {
     return (
       <SectionScroller>
-        <EmptyState
-          icon="map-pin"
-          title="No stops yet"
-          message="Add the places on this trip in order, then what to see and do at each."
-        >
-          <Button label="Add stop" onPress={() => addStop(trip.id)} />
-        </EmptyState>
+        <SectionActions empty={EMPTY} add={add} />
         {whole.homeward.length > 0 && <Plan whole={whole} shown={whole} />}
       </SectionScroller>
     );
@@ -81,7 +83,7 @@ export function ItinerarySection(): ReactNode {
             <Text colour="secondary">Nothing is planned for this day.</Text>
           )}
           {day !== undefined && preview}
-          <Button kind="outlined" icon="plus" label="Add stop" onPress={() => addStop(trip.id)} />
+          <SectionActions empty={false} add={add} />
         </SectionScroller>
       </Column>
       {split && (

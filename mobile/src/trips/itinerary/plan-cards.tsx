@@ -14,6 +14,7 @@ import { attempt } from '@/components/toast';
 import { Touchable } from '@/components/touchable';
 import { useData } from '@/data/context';
 import { openFlight } from '@/flights/actions';
+import { RouteCodes } from '@/flights/route-codes';
 import { themedStyles } from '@/theme/theme';
 import { CORNERS } from '@/theme/tokens';
 
@@ -46,7 +47,7 @@ function MovableCard({ noun, name, handle, onEdit, onDelete, children }: CardPro
         shrink={1}
         onPress={onEdit}
         onLongPress={showActions}
-        style={[styles.padded, styles.text]}
+        style={[styles.padded, styles.text, Boolean(handle) && styles.beside]}
         activeStyle={styles.active}
       >
         {children}
@@ -157,11 +158,7 @@ export function FlightCard({ leg }: { leg: Leg }): ReactNode {
         style={[styles.padded, styles.flight]}
         activeStyle={styles.active}
       >
-        <Row gap={8}>
-          <Text weight="mono">{from.code}</Text>
-          <Icon name="plane" size={15} colour="primary" />
-          <Text weight="mono">{to.code}</Text>
-        </Row>
+        <RouteCodes leg={leg} />
         <Text size="detail" colour="secondary">
           {details}
         </Text>
@@ -175,7 +172,8 @@ const useStyles = themedStyles((colours) => ({
   attraction: { borderRadius: CORNERS.card, backgroundColor: colours.card, boxShadow: colours.cardShadow },
   flight: { borderWidth: 1.5, borderColor: colours.primaryFaded, backgroundColor: colours.page },
   padded: { paddingHorizontal: 14, paddingVertical: 12, borderRadius: CORNERS.card },
-  text: { flex: 1, paddingRight: 4 },
+  text: { flex: 1 },
+  beside: { paddingRight: 4 },
   active: { backgroundColor: colours.quiet },
   handle: { paddingTop: 2 },
   note: { paddingTop: 4 },

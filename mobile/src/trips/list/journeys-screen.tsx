@@ -1,14 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { CardSlice } from '@/components/card';
+import { CardList } from '@/components/card-list';
 import { goBack, InnerHeader } from '@/components/header';
-import { columnStyle, Screen } from '@/components/screen';
-import { Column } from '@/components/stack';
+import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useLog } from '@/data/log';
-import { LIST_FOOT } from '@/theme/tokens';
 
 import { journeyKey, JourneyRow, useJourneys } from './journey-row';
 
@@ -23,25 +19,9 @@ export function JourneysScreen(): ReactNode {
   );
   return (
     <Screen scroll={false} header={header}>
-      <FlashList
-        data={journeys}
-        keyExtractor={journeyKey}
-        contentContainerStyle={styles.content}
-        ListEmptyComponent={
-          <Column style={columnStyle()}>
-            <Text colour="secondary">There are no more journeys to make into trips.</Text>
-          </Column>
-        }
-        renderItem={({ item, index }) => (
-          <Column style={columnStyle()}>
-            <CardSlice opens={index === 0} closes={index === journeys.length - 1}>
-              <JourneyRow journey={item} />
-            </CardSlice>
-          </Column>
-        )}
-      />
+      <CardList rows={journeys} keyOf={journeyKey} renderRow={(journey) => <JourneyRow journey={journey} />}>
+        {journeys.length === 0 && <Text colour="secondary">There are no more journeys to make into trips.</Text>}
+      </CardList>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingTop: 8, paddingBottom: LIST_FOOT } });

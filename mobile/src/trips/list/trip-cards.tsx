@@ -20,6 +20,9 @@ import { useTripMenu } from '../trip-menu';
 import { TripBanner } from './trip-banner';
 import { countsOf, type TripSummary } from './trip-summary';
 
+// A name of more letters takes the card's whole width.
+const MOST_BESIDE_COUNTDOWN = 20;
+
 function TripButton({ trip, style, ...props }: TouchableProps & Pick<TripSummary, 'trip'>): ReactNode {
   const showTripMenu = useTripMenu();
   return (
@@ -43,16 +46,23 @@ export function LeadTripCard(summary: TripSummary): ReactNode {
   const places = placesOf(stops, legs).map(({ name }) => name);
   // The stops are named above, so they aren't counted too.
   const counts = countsOf({ ...summary, stops: [] });
+  const longName = trip.name.length > MOST_BESIDE_COUNTDOWN;
+  const heading = (
+    <Column gap={6} align="flex-start">
+      {isDuring(trip, today) ? <Tag tone="amber" label="Under way" /> : <Tag label="Next trip" />}
+      <Text size={wide ? 'heading' : 'title'} numberOfLines={3} style={styles.leadName}>
+        {trip.name}
+      </Text>
+    </Column>
+  );
   return (
     <TripButton trip={trip} style={[styles.lead, wide && styles.across]}>
       <TripBanner {...summary} style={wide ? styles.sideBanner : styles.leadBanner} />
       <Column gap={14} style={[styles.leadBody, wide && styles.sideBody]}>
-        <Row gap={12} align="flex-end">
-          <Column grow gap={2} align="flex-start">
-            {isDuring(trip, today) ? <Tag tone="amber" label="Under way" /> : <Tag label="Next trip" />}
-            <Text size={wide ? 'heading' : 'title'} numberOfLines={3} style={styles.leadName}>
-              {trip.name}
-            </Text>
+        {longName && heading}
+        <Row gap={12} align={longName ? 'center' : 'flex-end'}>
+          <Column grow gap={2}>
+            {!longName && heading}
             <Text size="label" colour="secondary" numberOfLines={2}>
               {joinDetails(formatDateRange(trip.startDate, trip.endDate), places.join(', '))}
             </Text>
@@ -120,7 +130,7 @@ const useStyles = themedStyles((colours) => ({
   lead: { borderRadius: CORNERS.lead },
   leadBanner: { height: 150, borderTopLeftRadius: CORNERS.lead, borderTopRightRadius: CORNERS.lead },
   leadBody: { padding: 20, paddingVertical: 18 },
-  leadName: { paddingTop: 4 },
+  leadName: { maxWidth: '100%' },
   across: { minHeight: 230, flexDirection: 'row' },
   sideBanner: { flex: 1, borderTopLeftRadius: CORNERS.lead, borderBottomLeftRadius: CORNERS.lead },
   sideBody: { flex: 1, paddingHorizontal: 32, justifyContent: 'center' },

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { RowGroup } from '@/components/card';
+import { NOT_ANCHORED } from '@/components/card-list';
 import { EmptyState } from '@/components/empty-state';
 import { PageHeader } from '@/components/header';
 import { columnStyle, Screen } from '@/components/screen';
@@ -88,7 +89,7 @@ export function TripsScreen(): ReactNode {
   const summaryOf = useTripSummaries(log);
   const refresh = usePullToRefresh();
   const columns = 1 + Number(useIsAtLeast('tablet')) + Number(useIsAtLeast('split'));
-  const width = columns > 1 ? 'page' : 'list';
+  const width = columns > 1 && trips.length > 0 ? 'page' : 'list';
 
   const { lead, current, upcoming, past } = groupTrips(trips, log.today);
   const lines: (Line | false | undefined)[] = [
@@ -137,7 +138,7 @@ export function TripsScreen(): ReactNode {
         renderItem={({ item }) => (
           <View style={[columnStyle(width), item.kind === 'label' ? styles.label : styles.line]}>{draw(item)}</View>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={NOT_ANCHORED}
         contentContainerStyle={styles.content}
         {...refresh}
       />

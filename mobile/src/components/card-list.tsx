@@ -1,0 +1,45 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { LIST_FOOT } from '@/theme/tokens';
+
+import { CardSlice } from './card';
+import { columnStyle, type Refresh, type Width } from './screen';
+
+/** Without this, a list holds a row that is added at its top above the edge, out of sight. */
+export const NOT_ANCHORED = { disabled: true };
+
+type Props<T> = {
+  rows: readonly T[];
+  keyOf: (row: T) => string;
+  renderRow: (row: T, index: number) => ReactNode;
+  width?: Width;
+  /** The room above the card. */
+  top?: number;
+  refresh?: Refresh;
+  /** Shown under the card. */
+  children?: ReactElement | false;
+};
+
+/** Any number of rows on one card. It scrolls by itself, and draws only the rows in sight. */
+export function CardList<T>({ rows, keyOf, renderRow, width, top = 8, refresh, children }: Props<T>): ReactNode {
+  const column = columnStyle(width);
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <View style={column}>
+          <CardSlice opens={index === 0} closes={index === rows.length - 1}>
+            {renderRow(item, index)}
+          </CardSlice>
+        </View>
+      )}
+      ListFooterComponent={children ? <View style={column}>{children}</View> : null}
+      maintainVisibleContentPosition={NOT_ANCHORED}
+      contentContainerStyle={{ paddingTop: top, paddingBottom: LIST_FOOT }}
+      {...refresh}
+    />
+  );
+}
