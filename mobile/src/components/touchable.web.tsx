@@ -1,5 +1,5 @@
 import type { KeyboardEvent, MouseEvent, ReactNode } from 'react';
-import { type GestureResponderEvent, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { LONG_PRESS_MS } from '@/theme/tokens';
 
@@ -8,8 +8,8 @@ import type { TouchableProps } from './touchable.types';
 let lastPressed: unknown;
 
 /** The second half of a double click lands on whatever the first half opened, which nobody meant to press. */
-function isStray({ nativeEvent, currentTarget }: GestureResponderEvent): boolean {
-  const stray = (nativeEvent as unknown as UIEvent).detail === 2 && currentTarget !== lastPressed;
+function isStray({ detail, currentTarget }: { detail?: number; currentTarget: unknown }): boolean {
+  const stray = detail === 2 && currentTarget !== lastPressed;
   lastPressed = currentTarget;
   return stray;
 }
