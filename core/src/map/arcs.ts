@@ -9,7 +9,8 @@ const POLAR_BAND = 8;
 const POLAR_STEPS = 128;
 
 export type Arc = { from: Point; to: Point };
-export type Shape = 'flat' | 'globe';
+/** An oblique map is centred anywhere and turned any way, with no rim and no edge at the poles. It takes no gestures. */
+export type Shape = 'flat' | 'globe' | 'oblique';
 
 export const toPosition = ({ lon, lat }: Point): [number, number] => [lon, lat];
 
@@ -39,7 +40,7 @@ const flatLines = new Map<string, LineString>();
 export function lineOf(arc: Arc & { id: string }, shape: Shape, share = 1): LineString {
   const line = (points: Point[]): LineString => ({ type: 'LineString', coordinates: points.map(toPosition) });
   const ends = (): Point[] => (share === 1 ? [arc.from, arc.to] : pointsAlong(arc, 1, share));
-  if (shape === 'globe') return line(ends());
+  if (shape !== 'flat') return line(ends());
 
   let flat = share === 1 ? flatLines.get(arc.id) : undefined;
   if (!flat) {

@@ -7,9 +7,11 @@ import { clamp, latitudeAt, mercatorY, type Pixel, scaleLimits, type Size, type 
 
 const FEW_AIRPORTS = 12;
 const MOST_FRAMED_ROUTES = 60;
-const USUAL_SPAN_KM = 600;
+export const USUAL_SPAN_KM = 600;
 // How far round the globe the first point may be from the middle.
 const FURTHEST_TURN = 50 * RADIANS;
+// Codes are written above their dots where they can be, so the points sit this much below the middle.
+const CODE_ROOM = 6;
 const TILT = 0.45;
 const NEAR_THE_EDGE = 82;
 const WHOLE_WORLD: Point[] = [
@@ -86,6 +88,16 @@ function frameGlobe(points: Point[], room: Size, span: number, least: number): C
   return { lat, lon, scale: Math.max(least, Math.min(Math.min(room.width, room.height) / span, ...fits)) };
 }
 
+/** The part of a map that framed points may fill. Airport codes sit beside their dots, so it keeps clear of the edges. */
+export function roomIn(size: Size, { top = 0, right = 0, bottom = 0, left = 0 }: Inset): Size & { middle: Pixel } {
+  const [width, height] = [Math.max(60, size.width - left - right), Math.max(60, size.height - top - bottom)];
+  return {
+    width: width - clamp(64, width * 0.12, width * 0.2),
+    height: height - clamp(56, height * 0.12, height * 0.45),
+    middle: [left + width / 2, top + height / 2 + CODE_ROOM],
+  };
+}
+
 /** The view that shows a focus in the room that an inset leaves. `leastScale` is for a map that can't zoom all the way out. */
 export function frame(
   { points, spanKm = USUAL_SPAN_KM }: Focus,
@@ -94,11 +106,8 @@ export function frame(
   inset: Inset = {},
   leastScale = 0,
 ): View {
-  const { top = 0, right = 0, bottom = 0, left = 0 } = inset;
-  const [width, height] = [Math.max(60, size.width - left - right), Math.max(60, size.height - top - bottom)];
-  // Airport codes sit above their dots, so the points themselves keep clear of the edges.
-  const room = { width: width - Math.min(64, width * 0.2), height: height - Math.min(56, height * 0.45) };
-  const anchor: Pixel = [left + width / 2, top + height / 2 + (points.length > 1 ? 6 : 0)];
+  const room = roomIn(size, inset);
+  const anchor: Pixel = [room.middle[0], room.middle[1] - (points.length > 1 ? 0 : CODE_ROOM)];
   const least = Math.max(leastScale, scaleLimits({ ...size, shape })[0]);
   const camera = (shape === 'flat' ? frameFlat : frameGlobe)(
     points.length > 0 ? points : WHOLE_WORLD,
@@ -106,5 +115,5 @@ export function frame(
     spanKm / EARTH_RADIUS_KM,
     least,
   );
-  return { ...size, ...camera, shape, anchor };
+  return { ...size, ...camera, shape, anchor, framed: points[0] && { ...camera, subject: points[0] } };
 }

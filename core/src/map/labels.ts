@@ -9,6 +9,7 @@ const LINE_HEIGHT = 14;
 const MARKER_RADIUS = 12;
 const PIN_RADIUS = 5;
 const DOT_GAP = 8;
+const MANY_DOTS = 40;
 const MOST_CODES = 80;
 const MOST_TOWNS = 60;
 const TOWNS_TRIED = 400;
@@ -47,7 +48,10 @@ function startPlacing(
     Math.abs(a.at[1] - b.at[1]) < (a.height + b.height) / 2 + clear;
 
   return (kind, text, [x, y], radius) => {
-    const { letter, clear } = KINDS[kind];
+    if (x < 0 || x > view.width || y < 0 || y > view.height) return undefined;
+    const { letter } = KINDS[kind];
+    // Where there are many names, each keeps more room, so that the arcs show between them.
+    const clear = KINDS[kind].clear + (dots.length > MANY_DOTS ? DOT_GAP / 2 : 0);
     const [width, height] = [text.length * letter, LINE_HEIGHT];
     const [dx, dy] = [(radius ?? 0) + width / 2 + 4, (radius ?? 0) + height / 2 + 2];
     const spots: Pixel[] =

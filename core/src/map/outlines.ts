@@ -62,7 +62,7 @@ export function coarseLand(): Land[] {
 }
 
 export function landInSight(land: Land[], view: View): Land[] {
-  if (view.shape === 'globe') {
+  if (view.shape !== 'flat') {
     const [middle, reach] = [toPosition(view), reachOf(view)];
     return land.filter((piece) => geoDistance(toPosition(piece), middle) < reach + piece.reach);
   }

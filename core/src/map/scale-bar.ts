@@ -10,5 +10,8 @@ export function scaleBarOf(view: View, units: Units): { pixels: number; label: s
   const perPixel = (EARTH_RADIUS_KM / groundScale(view)) * (units === 'mi' ? MILES_PER_KM : 1);
   const power = 10 ** Math.floor(Math.log10(perPixel * LONGEST_BAR));
   const distance = power * ([5, 2].find((step) => step * power <= perPixel * LONGEST_BAR) ?? 1);
-  return { pixels: distance / perPixel, label: `${formatNumber(distance)} ${units}` };
+  return {
+    pixels: distance / perPixel,
+    label: `${distance < 1 ? distance.toPrecision(1) : formatNumber(distance)} ${units}`,
+  };
 }

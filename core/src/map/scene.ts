@@ -2,6 +2,7 @@
 import type { GeoPermissibleObjects, GeoProjection } from 'd3-geo';
 
 import { lineOf, toPosition } from './arcs.ts';
+import { gridOf } from './grid.ts';
 import { type Label, layOut } from './labels.ts';
 import { arcOpacity, isLit, isOnMap, type MapModel, type Selection } from './model.ts';
 import { coarseLand, type Detail, detailLevelOf, landInSight } from './outlines.ts';
@@ -24,6 +25,8 @@ export type Writing = { at: Pixel; text: string; font: 'mono' | 500 | 600; colou
 export type Scene = {
   projection: GeoProjection;
   background?: string;
+  /** The globe's outline, which is shaded in this colour to look round. */
+  rim?: { at: Pixel; radius: number; colour: string };
   layers: Layer[];
   discs: Disc[];
   writings: Writing[];
@@ -46,13 +49,14 @@ function groundLayers(
 ): Layer[] {
   const inSight = landInSight(detail && !(draft && detailLevelOf(view) < 2) ? detail.land : coarseLand(), view);
   const land = draft ? inSight.filter(({ reach }) => reach * view.scale > DRAFT_SMALLEST_LAND_PX) : inSight;
-  const edge = draft ? {} : { stroke: colours.border, width: 0.5 };
+  const edge = draft ? {} : { stroke: colours.border, width: detail ? 0.8 : 0.5 };
   const where = (visited: boolean): GeoPermissibleObjects[] =>
     land.filter(({ country }) => countries.has(country) === visited).map(({ polygon }) => polygon);
   return [
     { ...edge, fill: colours.sea, shapes: view.shape === 'globe' ? [{ type: 'Sphere' }] : [] },
     { ...edge, fill: colours.land, shapes: where(false) },
     { ...edge, fill: colours.visited, shapes: where(true) },
+    { stroke: colours.border, width: 0.5, shapes: gridOf(view) },
   ];
 }
 
@@ -131,7 +135,8 @@ export function sceneOf(model: MapModel, view: View, colours: MapColours, given:
 
   return {
     projection: projectionOf(view).precision(draft ? 1.5 : 0.3),
-    background: view.shape === 'flat' ? colours.sea : undefined,
+    background: view.shape === 'globe' ? undefined : colours.sea,
+    rim: view.shape === 'globe' ? { at: view.anchor, radius: view.scale, colour: colours.arc } : undefined,
     layers: [...groundLayers(model, view, colours, options), ...lineLayers(model, view, colours, options)].filter(
       ({ shapes }) => shapes.length > 0,
     ),

@@ -1,5 +1,5 @@
 // Where a map is looking, and how gestures change that.
-import { geoDistance, geoMercator, geoOrthographic, type GeoProjection } from 'd3-geo';
+import { geoDistance, geoMercator, geoOrthographic, type GeoProjection, geoStereographic } from 'd3-geo';
 
 import { type Point, RADIANS, wrapLongitude } from '../geo/index.ts';
 import { type Shape, toPosition } from './arcs.ts';
@@ -16,7 +16,16 @@ export type Size = { width: number; height: number };
 export type Pixel = [x: number, y: number];
 
 /** The point `lat`, `lon` is drawn at `anchor`. `scale` is pixels to a radian: the globe's radius. */
-export type View = Size & Point & { shape: Shape; scale: number; anchor: Pixel };
+export type View = Size &
+  Point & {
+    shape: Shape;
+    scale: number;
+    anchor: Pixel;
+    /** Degrees anticlockwise. */
+    roll?: number;
+    /** Where the view was framed, and the point that matters most in it. Sliding the map forgets this. */
+    framed?: Point & { scale: number; subject: Point };
+  };
 
 export const clamp = (value: number, least: number, most: number): number => Math.max(least, Math.min(most, value));
 export const mercatorY = (lat: number): number => Math.asinh(Math.tan(lat * RADIANS));
@@ -37,6 +46,11 @@ export function zoomLevelOf(view: View): number {
   return Math.log2((groundScale(view) * Math.cos(view.lat * RADIANS) * 2 * Math.PI) / TILE_SIZE);
 }
 
+/** A tiled map's world always fills the view's height, and is never less than four tiles. */
+export function leastTiledScale({ height }: Size): number {
+  return Math.max(height, 4 * TILE_SIZE) / (2 * Math.PI);
+}
+
 export function viewAtZoomLevel(size: Size, centre: Point, zoom: number): View {
   return {
     ...size,
@@ -47,11 +61,14 @@ export function viewAtZoomLevel(size: Size, centre: Point, zoom: number): View {
   };
 }
 
-export function projectionOf({ shape, lat, lon, scale, anchor, width, height }: View): GeoProjection {
+export function projectionOf({ shape, lat, lon, scale, anchor, roll = 0, width, height }: View): GeoProjection {
   const projection =
-    shape === 'flat' ? geoMercator().rotate([-lon, 0]).center([0, lat]) : geoOrthographic().rotate([-lon, -lat]);
+    shape === 'flat'
+      ? geoMercator().rotate([-lon, 0]).center([0, lat])
+      : (shape === 'globe' ? geoOrthographic() : geoStereographic()).rotate([-lon, -lat]).angle(roll);
+  // d3 draws the middle of a stereographic map at half its scale.
   return projection
-    .scale(scale)
+    .scale(shape === 'oblique' ? 2 * scale : scale)
     .translate(anchor)
     .clipExtent([
       [-CLIP_MARGIN, -CLIP_MARGIN],
@@ -92,23 +109,22 @@ export function boundsOf(view: View): [number, number, number, number] {
 /** In radians: nothing further than this from the middle is in sight. */
 export function reachOf({ shape, scale, width, height, anchor: [x, y] }: View): number {
   const corner = Math.hypot(Math.max(x, width - x), Math.max(y, height - y)) / scale;
-  return shape === 'flat' ? corner : Math.asin(Math.min(1, corner));
+  return shape === 'globe' ? Math.asin(Math.min(1, corner)) : corner;
 }
 
 /** The view after its picture is slid by `dx`, `dy` and then scaled by `ratio` about the anchor. */
 export function moved(view: View, dx: number, dy: number, ratio = 1): View {
-  const scale = clamp(view.scale * ratio, ...scaleLimits(view));
+  const next = { ...view, scale: clamp(view.scale * ratio, ...scaleLimits(view)), framed: undefined };
   if (view.shape === 'globe') {
     const turn = dx / view.scale / Math.max(0.35, Math.cos(view.lat * RADIANS));
     return {
-      ...view,
-      scale,
+      ...next,
       lon: wrapLongitude(view.lon - turn / RADIANS),
       lat: clamp(view.lat + dy / view.scale / RADIANS, -89, 89),
     };
   }
   const y = clamp(mercatorY(view.lat) + dy / view.scale, -FLAT_EDGE, FLAT_EDGE);
-  return { ...view, scale, lon: wrapLongitude(view.lon - dx / view.scale / RADIANS), lat: latitudeAt(y) };
+  return { ...next, lon: wrapLongitude(view.lon - dx / view.scale / RADIANS), lat: latitudeAt(y) };
 }
 
 /** The view after a gesture that takes each pixel `p` of its picture to `p * ratio + shift`. */
@@ -127,6 +143,15 @@ export function between(from: View, to: View, share: number): View {
     scale: from.scale * (to.scale / from.scale) ** share,
     anchor: [mix(from.anchor[0], to.anchor[0]), mix(from.anchor[1], to.anchor[1])],
   };
+}
+
+/** One step of a zoom button. A view that is still as framed closes in on its subject, and comes back the same way. */
+export function zoomed(view: View, ratio: number): View {
+  const { framed } = view;
+  const next = { ...moved(view, 0, 0, ratio), framed };
+  if (!framed) return next;
+  const over = ({ lat, lon }: Point): View => ({ ...next, lat, lon });
+  return between(over(framed), over(framed.subject), Math.max(0, 1 - framed.scale / next.scale));
 }
 
 /** The point in the very middle of the picture, which is not the anchor's when something floats over an edge. */

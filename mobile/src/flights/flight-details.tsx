@@ -1,6 +1,5 @@
 import { type Leg, legOf, logOf } from '@godwit/core/flights';
 import { formatOrdinal } from '@godwit/core/format';
-import { focusOf, isOnMap, isPolar, mapOf } from '@godwit/core/map';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -10,7 +9,7 @@ import { Button } from '@/components/button';
 import { RowGroup } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { ListRow } from '@/components/list-row';
-import { MapView } from '@/components/map/map-view';
+import { FlightMap } from '@/components/map/flight-map';
 import { Notice } from '@/components/notice';
 import { columnStyle } from '@/components/screen';
 import { Column, Row } from '@/components/stack';
@@ -28,8 +27,10 @@ import { deleteFlight, editFlight, FOLLOW_UP_ACTIONS, followUp } from './actions
 import { countFlights } from './descriptions';
 import { Ticket } from './ticket';
 
-const MAP_HEIGHT = { narrow: 280, wide: 380 };
+const MAP_HEIGHT = { narrow: 300, wide: 380 };
 const OVERLAP = 44;
+const BUTTONS_HEIGHT = 60;
+const SIDE_WIDTH = 460;
 
 /** A flight's map, ticket and actions. Without `onBack` it is a pane beside a list. */
 export function FlightDetails({ leg, onBack }: { leg: Leg; onBack?: () => void }): ReactNode {
@@ -39,35 +40,31 @@ export function FlightDetails({ leg, onBack }: { leg: Leg; onBack?: () => void }
   const flights = useRecords('flights');
   const today = useToday();
   const wide = useIsAtLeast('tablet');
-  const { flight, from, to, route } = leg;
+  // With a wide window to itself, the ticket stands beside the map and not under it.
+  const beside = useIsAtLeast('split') && onBack !== undefined;
+  const { flight, route } = leg;
   const trip = useRecord('trips', flight.tripId);
   const refusal = useSyncState(
     ({ queue }) => queue.find((entry) => entry.refusal && entry.record.id === flight.id)?.refusal,
   );
 
-  const model = mapOf(flight.date > today ? { flown: [], upcoming: [leg] } : { flown: [leg], upcoming: [] });
   const onRoute = logOf(
     flights.filter((other) => legOf(other).route === route),
     today,
   ).legs;
   const nth = onRoute.findIndex((other) => other.flight.id === flight.id) + 1;
   const [main, ...lesser] = FOLLOW_UP_ACTIONS;
+  const map = (
+    <View style={[styles.map, beside ? styles.fill : { height: MAP_HEIGHT[wide ? 'wide' : 'narrow'] + top }]}>
+      <FlightMap leg={leg} upcoming={flight.date > today} inset={{ top: top + BUTTONS_HEIGHT, bottom: OVERLAP }} />
+    </View>
+  );
 
   return (
     <View style={styles.page}>
-      <ScrollView contentContainerStyle={{ paddingBottom: bottom + 32 }}>
-        <View style={[styles.map, { height: MAP_HEIGHT[wide ? 'wide' : 'narrow'] + top }]}>
-          <MapView
-            still
-            label={`The route from ${from.city} to ${to.city}`}
-            model={{ ...model, countries: new Set() }}
-            focus={focusOf(model)}
-            focusKey={route}
-            shape={isOnMap(leg) && isPolar(leg) ? 'globe' : 'flat'}
-            inset={{ top: top + 56, bottom: OVERLAP }}
-          />
-        </View>
-        <Column gap={12} style={[columnStyle('form'), styles.content]}>
+      <ScrollView style={beside ? styles.side : styles.fill} contentContainerStyle={{ paddingBottom: bottom + 32 }}>
+        {!beside && map}
+        <Column gap={12} style={[columnStyle('form'), { marginTop: beside ? top + BUTTONS_HEIGHT + 16 : -OVERLAP }]}>
           <Ticket leg={leg} />
           {refusal && <Notice message={`This flight couldn’t sync. ${refusal.message}`} />}
           <RowGroup>
@@ -92,7 +89,8 @@ export function FlightDetails({ leg, onBack }: { leg: Leg; onBack?: () => void }
           </Row>
         </Column>
       </ScrollView>
-      <Row gap={8} style={[styles.buttons, { top: top + 16 }]}>
+      {beside && map}
+      <Row gap={8} style={[styles.buttons, { top: top + 16, width: beside ? SIDE_WIDTH : '100%' }]}>
         {onBack && <IconButton kind="glass" icon="chevron-left" label="Back" onPress={onBack} style={styles.back} />}
         <IconButton kind="glass" icon="edit-2" label="Edit flight" onPress={() => editFlight(leg)} />
         <IconButton
@@ -107,11 +105,12 @@ export function FlightDetails({ leg, onBack }: { leg: Leg; onBack?: () => void }
 }
 
 const useStyles = themedStyles((colours) => ({
-  page: { flex: 1, backgroundColor: colours.page },
-  map: { backgroundColor: colours.quiet },
-  content: { marginTop: -OVERLAP },
+  page: { flex: 1, flexDirection: 'row', backgroundColor: colours.page },
+  fill: { flex: 1 },
+  side: { flexGrow: 0, width: SIDE_WIDTH },
+  map: { backgroundColor: colours.sea },
   notes: { padding: 4 },
   lesser: { justifyContent: 'space-evenly' },
-  buttons: { position: 'absolute', left: 20, right: 20, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  buttons: { position: 'absolute', paddingHorizontal: 20, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   back: { marginRight: 'auto' },
 }));

@@ -3,13 +3,13 @@ import {
   detailLevelOf,
   frame,
   locator,
-  moved,
   NATIVE_BUDGET,
   pick,
   scaleLimits,
   sceneOf,
   transformed,
   type View as MapFrame,
+  zoomed,
 } from '@godwit/core/map';
 import { type ReactNode, useImperativeHandle, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -65,7 +65,7 @@ export function DrawnMap({
     setLooking({ view: next, framedFor });
     onMoved?.(centreOf(next));
   }
-  useImperativeHandle(ref, () => ({ zoomBy: (ratio) => look(moved(view, 0, 0, ratio)) }));
+  useImperativeHandle(ref, () => ({ zoomBy: (ratio) => look(zoomed(view, ratio)) }));
 
   const letGo = ({ x, y, ratio }: typeof UNMOVED): void => look(transformed(view, [x, y], ratio));
   const [least, most] = scaleLimits(view).map((scale) => scale / view.scale);
@@ -135,7 +135,7 @@ export function DrawnMap({
           );
         })}
       </Animated.View>
-      {!still && <ScaleBar view={view} inset={inset} />}
+      {!still && <ScaleBar view={view} inset={inset} cities={detail?.cities} />}
     </View>
   );
 }

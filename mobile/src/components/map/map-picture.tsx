@@ -6,7 +6,7 @@ import {
   type MapColours,
   type MapModel,
   sceneOf,
-  type Size,
+  type View,
 } from '@godwit/core/map';
 import type { ReactNode } from 'react';
 import { Svg } from 'react-native-svg';
@@ -15,10 +15,11 @@ import { SceneSvg } from './scene-svg';
 import { Sized } from './sized';
 import { useDetail } from './use-detail';
 
-type Props = { model: MapModel; colours: MapColours; focus?: Focus };
+type Props = { model: MapModel; colours: MapColours };
 
-function Picture({ model, colours, focus, size }: Props & { size: Size }): ReactNode {
-  const view = frame(focus ?? focusOf(model), size, 'flat');
+/** One view of a model on the bundled outlines, the same on every platform. */
+export function ViewPicture({ model, colours, view }: Props & { view: View }): ReactNode {
+  const size = { width: view.width, height: view.height };
   const detail = useDetail(Math.min(1, detailLevelOf(view)));
   return (
     <Svg aria-hidden {...size}>
@@ -28,6 +29,8 @@ function Picture({ model, colours, focus, size }: Props & { size: Size }): React
 }
 
 /** A map as artwork in colours of the caller's own, such as a trip's banner. It fills its parent. */
-export function MapPicture(props: Props): ReactNode {
-  return <Sized>{(size) => <Picture {...props} size={size} />}</Sized>;
+export function MapPicture({ focus, ...props }: Props & { focus?: Focus }): ReactNode {
+  return (
+    <Sized>{(size) => <ViewPicture {...props} view={frame(focus ?? focusOf(props.model), size, 'flat')} />}</Sized>
+  );
 }

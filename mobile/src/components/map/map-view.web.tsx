@@ -1,7 +1,8 @@
-import { centreOf, detailLevelOf, frame, locator, pick, sceneOf, type View } from '@godwit/core/map';
+import { centreOf, detailLevelOf, frame, locator, pick, sceneOf, type Selection, type View } from '@godwit/core/map';
 import { pointer } from 'd3-selection';
 import {
   type CSSProperties,
+  type MouseEvent,
   type ReactNode,
   useEffect,
   useEffectEvent,
@@ -23,6 +24,8 @@ import { useDetail } from './use-detail';
 
 // Finer than this can't be seen, and costs more than twice as much to draw.
 const MAX_DENSITY = 2;
+// Finding what is under the mouse traces every arc, which is too slow on each move over a long log.
+const MOST_ROUTES_TO_HOVER = 200;
 
 const PIN: CSSProperties = { position: 'absolute', top: 0, left: 0, display: 'none' };
 const whenReady = (): void => undefined;
@@ -98,6 +101,9 @@ function CanvasMap({
   useEffect(() => steering.current?.redraw(playing), [model, selection, palette, detail, shownPins, playing]);
   useImperativeHandle(ref, () => ({ zoomBy: (ratio) => steering.current?.zoomBy(ratio) }), []);
 
+  const pickAt = ({ nativeEvent }: MouseEvent): Selection | undefined =>
+    steering.current && pick(model, steering.current.view(), pointer(nativeEvent, canvas.current));
+
   return (
     <>
       <canvas
@@ -106,9 +112,11 @@ function CanvasMap({
         aria-label={label}
         aria-keyshortcuts={still ? undefined : 'ArrowLeft ArrowRight ArrowUp ArrowDown Plus -'}
         tabIndex={still ? undefined : 0}
-        onClick={({ nativeEvent }) =>
-          steering.current && onSelect?.(pick(model, steering.current.view(), pointer(nativeEvent, canvas.current)))
-        }
+        onClick={(event) => onSelect?.(pickAt(event))}
+        onMouseMove={(event) => {
+          if (onSelect && event.buttons === 0 && model.routes.length <= MOST_ROUTES_TO_HOVER)
+            event.currentTarget.style.cursor = pickAt(event) ? 'pointer' : 'grab';
+        }}
         style={{
           ...size,
           flex: 'none',
@@ -126,7 +134,7 @@ function CanvasMap({
           </div>
         ))}
       </div>
-      {!still && <ScaleBar view={atRest} inset={inset} />}
+      {!still && <ScaleBar view={atRest} inset={inset} cities={detail?.cities} />}
     </>
   );
 }

@@ -5,6 +5,16 @@ import { FONTS } from '@/theme/tokens';
 
 const DASHES = [5, 4];
 const RING_WIDTH = 1.5;
+// The globe's edge is three quarters of the way along. It deepens towards there, and glows a little beyond.
+const RIM_SHADES: [share: number, alpha: string][] = [
+  [0, '00'],
+  [0.45, '09'],
+  [0.68, '1A'],
+  [0.75, '30'],
+  [0.755, '1E'],
+  [0.85, '09'],
+  [1, '00'],
+];
 
 function paintLayers(context: CanvasRenderingContext2D, { projection, layers }: Scene): void {
   const trace = geoPath(projection, context);
@@ -27,6 +37,20 @@ function paintLayers(context: CanvasRenderingContext2D, { projection, layers }: 
   }
   context.globalAlpha = 1;
   context.setLineDash([]);
+}
+
+function paintRim(context: CanvasRenderingContext2D, { rim }: Scene, { width, height }: Size): void {
+  if (!rim) return;
+  const { at, radius, colour } = rim;
+  const [inner, outer] = [radius * 0.7, radius * 1.1];
+  if (inner > Math.hypot(width, height)) return;
+  const shade = context.createRadialGradient(...at, inner, ...at, outer);
+  for (const [share, alpha] of RIM_SHADES) shade.addColorStop(share, colour + alpha);
+  context.fillStyle = shade;
+  context.beginPath();
+  context.arc(...at, outer, 0, 2 * Math.PI);
+  context.arc(...at, inner, 2 * Math.PI, 0, true);
+  context.fill();
 }
 
 function paintMarks(context: CanvasRenderingContext2D, { discs, writings }: Scene): void {
@@ -77,5 +101,6 @@ export function paintScene(canvas: HTMLCanvasElement, scene: Scene, { width, hei
     context.clearRect(0, 0, width, height);
   }
   paintLayers(context, scene);
+  paintRim(context, scene, { width, height });
   paintMarks(context, scene);
 }

@@ -1,4 +1,6 @@
+import { joinDetails } from '@godwit/core/format';
 import { detailLevelOf, type Inset, scaleBarOf, type View as MapFrame } from '@godwit/core/map';
+import type { Cities } from '@godwit/core/reference';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,19 +9,26 @@ import { themedStyles } from '@/theme/theme';
 
 import { Text } from '../text';
 
-/** Shown once the map is close enough for one scale to hold across it. */
-export function ScaleBar({ view, inset }: { view: MapFrame; inset?: Inset }): ReactNode {
+// From here in, a view may hold no town's name.
+const NAMED_FROM_SCALE = 100_000;
+
+type Props = { view: MapFrame; inset?: Inset; cities?: Cities };
+
+/** Shown once the map is close enough for one scale to hold across it. Closer still, it says what town is near. */
+export function ScaleBar({ view, inset, cities }: Props): ReactNode {
   const styles = useStyles();
   const { pixels, label } = scaleBarOf(view, useUnits());
   if (detailLevelOf(view) === 0) return null;
+  const town = view.scale > NAMED_FROM_SCALE ? cities?.near(view) : undefined;
+  const words = joinDetails(label, town && `Near ${town.name}`);
   return (
     <View
       accessible
       role="img"
-      aria-label={`Scale: ${label}`}
+      aria-label={`Scale: ${words}`}
       style={[styles.place, { bottom: (inset?.bottom ?? 0) + 12 }]}
     >
-      <Text size="tag">{label}</Text>
+      <Text size="tag">{words}</Text>
       <View style={[styles.bar, { width: pixels }]} />
     </View>
   );

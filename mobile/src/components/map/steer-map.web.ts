@@ -1,5 +1,5 @@
 // Holds a browser map's view, moves it by drag, wheel, pinch and keys, and draws at most once a frame. React sees only where it comes to rest.
-import { between, moved, scaleLimits, transformed, type View, ZOOM_STEP } from '@godwit/core/map';
+import { between, moved, type Pixel, scaleLimits, transformed, type View, ZOOM_STEP, zoomed } from '@godwit/core/map';
 import { select } from 'd3-selection';
 import { type D3ZoomEvent, zoom, zoomIdentity } from 'd3-zoom';
 import { Easing } from 'react-native';
@@ -13,14 +13,15 @@ const KEY_STEP = 120;
 const SLOW_FRAME_MS = 24;
 const SLOW_FRAMES_TO_DRAFT = 3;
 
-const KEYS: Record<string, [dx: number, dy: number, ratio?: number] | undefined> = {
+/** How far each key slides the map, or how much it zooms. */
+const KEYS: Record<string, Pixel | number | undefined> = {
   ArrowLeft: [KEY_STEP, 0],
   ArrowRight: [-KEY_STEP, 0],
   ArrowUp: [0, KEY_STEP],
   ArrowDown: [0, -KEY_STEP],
-  '+': [0, 0, ZOOM_STEP],
-  '=': [0, 0, ZOOM_STEP],
-  '-': [0, 0, 1 / ZOOM_STEP],
+  '+': ZOOM_STEP,
+  '=': ZOOM_STEP,
+  '-': 1 / ZOOM_STEP,
 };
 
 type Hooks = { draw: (view: View, draft: boolean) => void; onRest: (view: View, byHand: boolean) => void };
@@ -93,8 +94,10 @@ export function steerMap(surface: HTMLElement | null, start: View, { draw, onRes
     redraw(true);
   }
 
-  const nudge = (dx: number, dy: number, ratio?: number): void =>
-    glideTo(moved(glide?.to ?? view, dx, dy, ratio), true);
+  function nudge(step: Pixel | number): void {
+    const from = glide?.to ?? view;
+    glideTo(typeof step === 'number' ? zoomed(from, step) : moved(from, ...step), true);
+  }
 
   gestures.on('zoom', ({ transform }: D3ZoomEvent<HTMLElement, unknown>) => {
     const ratio = transform.k / last.k;
@@ -107,7 +110,7 @@ export function steerMap(surface: HTMLElement | null, start: View, { draw, onRes
     const step = KEYS[event.key];
     if (!step || event.ctrlKey || event.metaKey || event.altKey) return;
     event.preventDefault();
-    nudge(...step);
+    nudge(step);
   });
 
   return {
@@ -121,7 +124,7 @@ export function steerMap(surface: HTMLElement | null, start: View, { draw, onRes
       onRest(view, false);
     },
     glideTo,
-    zoomBy: (ratio) => nudge(0, 0, ratio),
+    zoomBy: nudge,
     stop() {
       cancelAnimationFrame(frame);
       clearTimeout(resting);
