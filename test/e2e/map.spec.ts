@@ -1,6 +1,10 @@
+import { addDays, localDate } from '@godwit/core/calendar';
+import sharp from 'sharp';
+
 import { button, expect, field, shown, test } from '../support/browser.ts';
 import { WIDE } from '../support/chromium.ts';
 import { flight } from '../support/flights.ts';
+import { slideAlong } from '../support/sliding.ts';
 
 const [NAVY, AMBER] = [
   [43, 90, 140],
@@ -23,7 +27,8 @@ const painted = (page, colour) =>
     const { left, top } = element.getBoundingClientRect();
     const found = [];
     for (let at = 0; at < data.length / 4; at += 1) {
-      if (wanted.every((value, channel) => Math.abs(data[at * 4 + channel] - value) < 16))
+      // The globe's glow is navy too, but faint.
+      if (data[at * 4 + 3] === 255 && wanted.every((value, channel) => Math.abs(data[at * 4 + channel] - value) < 16))
         found.push([left + (at % width), top + Math.floor(at / width)]);
     }
     return found.sort((a, b) => a[0] - b[0]);
@@ -110,8 +115,96 @@ test('the replay plays to the end, pauses, and can be dragged through', async ({
   await expect(slider).toBeHidden();
 });
 
+test('Escape closes what is on top: a sheet, then the panel, or the replay', async ({ page, start, traveller }) => {
+  await saveFlights(traveller, THERE_AND_BACK);
+  await start();
+  await tapBesideArc(page);
+  const panel = page.getByRole('region', { name: 'London ⇄ New York' });
+  await button(page, 'Find an airport').click();
+  await field(page, 'Airport').press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(panel).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(panel).toBeHidden();
+
+  await button(page, 'Replay your flights').click();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'End the replay')).toBeHidden();
+});
+
+test('a map that was moved keeps its place under a panel, and offers the way back', async ({
+  page,
+  start,
+  traveller,
+}) => {
+  await saveFlights(traveller, THERE_AND_BACK);
+  await start();
+  const home = await atRest(page);
+  await expect(button(page, 'Reset the view')).toBeHidden();
+  await canvas(page).press('ArrowDown');
+  const moved = await atRest(page);
+  await tapBesideArc(page);
+  await button(page, 'Close').click();
+  expect(await atRest(page)).toEqual(moved);
+  await button(page, 'Reset the view').click();
+  await expect.poll(() => painted(page, NAVY)).toEqual(home);
+});
+
+test('the panel says what is coming when nothing is flown, and gives dates in place of a lone bar', async ({
+  page,
+  start,
+  traveller,
+}) => {
+  await saveFlights(traveller, ['2024-03-01 LHR JFK', '2024-03-08 JFK LHR', `${addDays(localDate(), 30)} LHR NBO`]);
+  await start();
+  const totals = page.getByRole('region', { name: 'Totals' });
+  await expect(totals).toContainText('1–8 Mar 2024');
+  await expect(totals.getByRole('radio')).toHaveCount(0);
+  await page.goto('/?search=Nairobi');
+  await expect(totals).toHaveText(/^1 upcoming flightLondon to Nairobi · In \d+ days$/);
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 640 } });
+
+  test('the chosen airport’s routes stay above its panel', async ({ page, start, traveller }) => {
+    await saveFlights(traveller, [...THERE_AND_BACK, '2025-06-01 LHR CPT']);
+    await start();
+    await button(page, 'Find an airport').click();
+    await page.getByRole('option', { name: /LHR/ }).click();
+    const { y: panelTop } = await page.getByRole('region', { name: 'LHR · Heathrow' }).boundingBox();
+    await atRest(page);
+    expect(Math.max(...(await painted(page, AMBER)).map(([, y]) => y))).toBeLessThan(panelTop);
+  });
+});
+
 test.describe('with a mouse and keys', () => {
   test.use(WIDE);
+
+  test('a flight’s own map shows both ends of the longest, the shortest and a polar flight', async ({
+    page,
+    start,
+    traveller,
+  }) => {
+    const flights = ['SYD LHR', 'WRY PPW', 'SIN EWR'].map((route) => flight(`2024-03-01 ${route}`));
+    await traveller.save('flights', ...flights);
+    await start();
+    for (const { id } of flights) {
+      await page.goto(`/flights/${id}`);
+      const map = page.getByRole('img', { name: /^The route from/ });
+      const arcWidth = async () => {
+        const { data, info } = await sharp(await map.screenshot())
+          .raw()
+          .toBuffer({ resolveWithObject: true });
+        const columns = new Set();
+        for (let at = 0; at < data.length; at += info.channels)
+          if (NAVY.every((value, channel) => Math.abs(data[at + channel] - value) < 40))
+            columns.add((at / info.channels) % info.width);
+        return Math.min(...columns) > 20 && Math.max(...columns) < info.width - 20 ? columns.size : 0;
+      };
+      await expect.poll(arcWidth).toBeGreaterThan(300);
+    }
+  });
 
   test('the map drags, zooms by wheel, buttons and keys, and turns into a globe', async ({
     page,
@@ -150,6 +243,15 @@ test.describe('with a mouse and keys', () => {
 
 test.describe('with fingers', () => {
   test.use({ hasTouch: true });
+
+  test('sliding along the bars shows each year in turn', async ({ page, start, traveller }) => {
+    await saveFlights(traveller, ['2005-01-01 LHR CDG', '2014-01-01 LHR FCO', ...THERE_AND_BACK]);
+    await start();
+    const bar = (year) => page.getByRole('radio', { name: new RegExp(`^${year}`) });
+    await slideAlong(page, bar(2005), bar(2024));
+    await expect(bar(2024)).toBeChecked();
+    await expect(total(page, '2 flights')).toBeVisible();
+  });
 
   test('a pinch zooms the map', async ({ page, context, start, traveller }) => {
     await saveFlights(traveller, ['2024-03-01 LHR CDG']);

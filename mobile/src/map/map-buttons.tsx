@@ -1,25 +1,18 @@
-import { type Shape, ZOOM_STEP } from '@godwit/core/map';
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
+import { ZoomButtons } from '@/components/map/zoom-buttons';
 import { Column } from '@/components/stack';
-import { createRemembered } from '@/device/remembered';
 import { useIsAtLeast } from '@/theme/layout';
 
-const useChosenShape = createRemembered<{ shape?: Shape }>('map-shape', {});
+import type { Framing } from './use-framing';
+import { chooseShape, useShape } from './use-shape';
 
-const chooseShape = (shape: Shape): void => useChosenShape.setState({ shape });
+type Props = { style: ViewStyle; framing: Framing; onZoom: (ratio: number) => void; onFind: () => void };
 
-/** The person's choice. Until they make one, a narrow window gets the globe and a wide one the flat world. */
-export function useShape(): Shape {
-  const wide = useIsAtLeast('tablet');
-  return useChosenShape().shape ?? (wide ? 'flat' : 'globe');
-}
-
-type Props = { style: ViewStyle; onZoom: (ratio: number) => void; onFind: () => void };
-
-export function MapButtons({ style, onZoom, onFind }: Props): ReactNode {
+/** A phone zooms by pinching, and shows the way back only once there is one, to keep its map clear. */
+export function MapButtons({ style, framing, onZoom, onFind }: Props): ReactNode {
   const flat = useShape() === 'flat';
   const wide = useIsAtLeast('tablet');
   return (
@@ -30,11 +23,16 @@ export function MapButtons({ style, onZoom, onFind }: Props): ReactNode {
           kind="glass"
           icon={flat ? 'globe' : 'map'}
           label={flat ? 'Show the globe' : 'Show the flat map'}
-          onPress={() => chooseShape(flat ? 'globe' : 'flat')}
+          onPress={() => {
+            chooseShape(flat ? 'globe' : 'flat');
+            framing.reframe();
+          }}
         />
       )}
-      {wide && <IconButton kind="glass" icon="plus" label="Zoom in" onPress={() => onZoom(ZOOM_STEP)} />}
-      {wide && <IconButton kind="glass" icon="minus" label="Zoom out" onPress={() => onZoom(1 / ZOOM_STEP)} />}
+      {wide && <ZoomButtons onZoom={onZoom} />}
+      {(wide || framing.moved) && (
+        <IconButton kind="glass" icon="maximize" label="Reset the view" onPress={framing.reframe} />
+      )}
     </Column>
   );
 }

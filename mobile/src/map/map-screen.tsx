@@ -1,10 +1,10 @@
-import { filterLog, type Log } from '@godwit/core/flights';
-import { formatCount, formatNumber } from '@godwit/core/format';
+import { filterLog, type Log, yearsOf } from '@godwit/core/flights';
+import { formatCount } from '@godwit/core/format';
 import { focusOf, isLit, mapOf, type Selection } from '@godwit/core/map';
 import { type FlightFilter, isFiltering } from '@godwit/core/timeline';
 import { router } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Fab } from '@/components/fab';
@@ -15,23 +15,28 @@ import { useRecords } from '@/data/records';
 import { addFlight, openFlight } from '@/flights/actions';
 import { NoFlights } from '@/flights/no-flights';
 import { PhotoGroupPanel } from '@/photos/photo-group-panel';
-import { togglePhotoPins, useMapPhotos } from '@/photos/use-map-photos';
+import { useMapPhotos } from '@/photos/use-map-photos';
 import { useIsAtLeast, useIsWideBrowser } from '@/theme/layout';
 import { themedStyles } from '@/theme/theme';
+import { CORNERS } from '@/theme/tokens';
 import { openTrip } from '@/trips/actions';
 
 import { findAirport } from './airport-finder';
-import { FilterPills, Pill } from './filter-pills';
-import { MapButtons, useShape } from './map-buttons';
+import { FilterPills } from './filter-pills';
+import { MapButtons } from './map-buttons';
 import { SelectionPanel } from './selection-panel';
 import { TotalsPanel } from './totals-panel';
+import { useFraming } from './use-framing';
 import { useReplay } from './use-replay';
-import { useShownFlights } from './use-shown-flights';
+import { useShape } from './use-shape';
+import { USUAL_SHARE, useShownFlights } from './use-shown-flights';
 import { YearBars } from './year-bars';
 
 const PILLS_HEIGHT = 60;
 const BUTTONS_WIDTH = 60;
-const PANEL_HEIGHT = 150;
+const PANEL_MARGIN = 12;
+/** With the totals at the usual size of text, so that the map opens where it will stay. */
+const USUAL_FOOT = 150;
 
 const chosenFlights = (log: Log, selection: Selection | undefined): Log =>
   filterLog(log, (leg) => isLit({ id: leg.route, from: leg.from, to: leg.to }, selection));
@@ -44,44 +49,62 @@ export function MapScreen(): ReactNode {
   const shape = useShape();
   const map = useRef<MapHandle>(null);
   const { log, filter, shown, everyYear, model, opening } = useShownFlights();
-  // Large text makes the panel taller, and the floating button stays above it.
-  const [panelTop, setPanelTop] = useState(PANEL_HEIGHT);
-  const [picked, setPicked] = useState<Selection>();
-  // The airport that was last searched for, which the map moves to.
-  const [sought, setSought] = useState<Selection & { turn: number }>();
-
   const replay = useReplay(shown.flown);
   const photos = useMapPhotos(filter);
-  const hasPhotos = useRecords('photos').length > 0;
+  const empty = useRecords('photos').length === 0 && log.legs.length === 0;
+  // How far up the map its panels reach.
+  const [foot, setFoot] = useState(USUAL_FOOT);
+  const [picked, setPicked] = useState<
+    Selection & { /** Found by name, so it may be out of sight. */ sought?: true }
+  >();
+
   const groupOpen = photos.group.length > 0;
   const chosen = picked && chosenFlights(shown, picked);
   const selection = chosen?.legs.length && !groupOpen ? picked : undefined;
+  const covered = selection !== undefined || groupOpen;
+  // A wide map has room for its panels in its corners. On a narrow one they take the room that the map had.
+  const framedSelection = !wide || selection?.sought ? selection : undefined;
+  const bottom = wide ? USUAL_FOOT : Math.max(foot, USUAL_FOOT);
   const framedPhotos = isFiltering(filter) || model.airports.length === 0 ? photos.shown : [];
   const focus =
     photos.focus ??
-    (chosen && selection === sought ? focusOf(mapOf(chosen)) : { points: [...opening.points, ...framedPhotos] });
-  const empty = log.legs.length === 0 && !hasPhotos;
-  const panelHeight = PANEL_HEIGHT * (empty && !wide ? 2.6 : groupOpen ? 1.3 : 1);
+    (chosen && framedSelection
+      ? focusOf(mapOf(chosen), USUAL_SHARE)
+      : { points: [...opening.points, ...framedPhotos] });
+  const framing = useFraming(
+    [filter, photos.turn, model.airports.length, framedPhotos.length],
+    !wide && [selection?.id, bottom],
+  );
   const panel = wide ? styles.panel : styles.whole;
+
+  function measureFoot({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height > 0) setFoot(Math.round(layout.height) + PANEL_MARGIN);
+  }
+
+  // The map stays on the photos that it closed in on, so that their neighbours can be opened next.
+  function closeGroup(): void {
+    if (groupOpen) framing.onMoved();
+    photos.closeGroup();
+  }
 
   function changeFilter(change: FlightFilter): void {
     photos.closeGroup();
+    replay.stop();
     router.setParams(change);
   }
 
-  function select(next: Selection | undefined): void {
-    photos.closeGroup();
+  function select(next: typeof picked): void {
+    closeGroup();
     const { legs } = chosenFlights(shown, next);
+    if (next) replay.stop();
     if (next?.kind === 'route' && legs.length === 1) openFlight(legs[0]);
     else if (next?.kind === 'marker' && filter.trip) openTrip(filter.trip);
     else setPicked(next);
   }
 
   function seek(id: number): void {
-    const airport = { kind: 'airport', id, turn: (sought?.turn ?? 0) + 1 } as const;
-    photos.closeGroup();
-    setPicked(airport);
-    setSought(airport);
+    select({ kind: 'airport', id, sought: true });
+    framing.reframe();
   }
 
   return (
@@ -91,73 +114,61 @@ export function MapScreen(): ReactNode {
         label={`Map of ${formatCount(model.routes.length, 'route')} between ${formatCount(model.airports.length, 'airport')}`}
         model={replay.moment?.model ?? model}
         focus={focus}
-        focusKey={JSON.stringify([filter, sought?.turn, photos.turn, model.airports.length, framedPhotos.length])}
-        inset={{ top: top + PILLS_HEIGHT, bottom: panelHeight, right: groupOpen ? BUTTONS_WIDTH : 0 }}
+        focusKey={framing.focusKey}
+        inset={{ top: top + PILLS_HEIGHT, bottom, right: groupOpen ? BUTTONS_WIDTH : 0 }}
         shape={shape}
         playing={replay.playing}
         selection={selection}
         onSelect={select}
-        pins={replay.moment ? undefined : photos.pins}
+        onMoved={framing.onMoved}
+        pins={replay.moment || selection ? undefined : photos.pins}
       />
       {empty ? (
-        <ScrollView style={[styles.panels, styles.panel, styles.firstRun]}>
+        <ScrollView style={[styles.panels, styles.panel, styles.firstRun]} onLayout={measureFoot}>
           <NoFlights />
         </ScrollView>
       ) : (
         <>
           <View style={[styles.pills, { top }]}>
-            <FilterPills log={log} filter={filter} onChange={changeFilter}>
-              {photos.count > 0 && (
-                <Pill
-                  role="switch"
-                  aria-checked={photos.shown.length > 0}
-                  aria-label={`Show ${formatCount(photos.count, 'photo')}`}
-                  label={formatNumber(photos.count)}
-                  icon={photos.shown.length > 0 ? 'image' : 'eye-off'}
-                  iconFirst
-                  onPress={togglePhotoPins}
-                />
-              )}
-            </FilterPills>
+            <FilterPills log={log} filter={filter} photos={photos} onChange={changeFilter} />
           </View>
           <MapButtons
             style={{ position: 'absolute', top: top + 14, right: 16 }}
+            framing={framing}
             onZoom={(ratio) => map.current?.zoomBy(ratio)}
             onFind={() => findAirport({ airports: model.airports, onPick: seek })}
           />
-          <Row
-            gap={12}
-            align="flex-end"
-            style={[styles.panels, styles.apart]}
-            onLayout={({ nativeEvent }) =>
-              setPanelTop((last) => (nativeEvent.layout.height > 0 ? nativeEvent.layout.height + 12 : last))
-            }
-          >
-            {(wide || !(selection || groupOpen)) && (
+          <Row gap={12} align="flex-end" style={[styles.panels, styles.apart]} onLayout={measureFoot}>
+            {(wide || !covered) && (
               <View style={panel}>
-                <TotalsPanel flown={shown.flown} replay={replay}>
-                  <YearBars flown={everyYear} chosen={filter.year} onChoose={(next) => changeFilter({ year: next })} />
-                </TotalsPanel>
-              </View>
-            )}
-            {selection && chosen && (
-              <View style={panel}>
-                <SelectionPanel
-                  selection={selection}
-                  legs={chosen.legs}
+                <TotalsPanel
                   log={shown}
-                  onClose={() => setPicked(undefined)}
+                  replay={replay}
+                  bars={
+                    yearsOf(everyYear).length > 1 && (
+                      <YearBars flown={everyYear} chosen={filter.year} onChoose={(year) => changeFilter({ year })} />
+                    )
+                  }
                 />
               </View>
             )}
-            {groupOpen && (
+            {covered && (
               <View style={panel}>
-                <PhotoGroupPanel photos={photos.group} onClose={photos.closeGroup} />
+                {chosen && selection ? (
+                  <SelectionPanel
+                    selection={selection}
+                    legs={chosen.legs}
+                    log={shown}
+                    onClose={() => setPicked(undefined)}
+                  />
+                ) : (
+                  <PhotoGroupPanel photos={photos.group} onClose={closeGroup} />
+                )}
               </View>
             )}
           </Row>
-          {!hasSidebar && !selection && !groupOpen && (
-            <Fab label="Add flight" bottom={wide ? undefined : panelTop + 12} onPress={addFlight} />
+          {!hasSidebar && !covered && (
+            <Fab label="Add flight" bottom={wide ? undefined : foot + PANEL_MARGIN} onPress={addFlight} />
           )}
         </>
       )}
@@ -168,9 +179,15 @@ export function MapScreen(): ReactNode {
 const useStyles = themedStyles((colours) => ({
   screen: { flex: 1, backgroundColor: colours.page },
   pills: { position: 'absolute', left: 0, right: BUTTONS_WIDTH, pointerEvents: 'box-none' },
-  panels: { position: 'absolute', left: 12, right: 12, bottom: 12, pointerEvents: 'box-none' },
+  panels: {
+    position: 'absolute',
+    left: PANEL_MARGIN,
+    right: PANEL_MARGIN,
+    bottom: PANEL_MARGIN,
+    pointerEvents: 'box-none',
+  },
   panel: { flex: 1, maxWidth: 400 },
   whole: { flex: 1 },
   apart: { justifyContent: 'space-between' },
-  firstRun: { maxHeight: '94%', borderRadius: 20, boxShadow: colours.floatShadow },
+  firstRun: { maxHeight: '94%', borderRadius: CORNERS.lead, boxShadow: colours.floatShadow },
 }));

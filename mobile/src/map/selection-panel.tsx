@@ -5,16 +5,16 @@ import { airportById, shortAirportName } from '@godwit/core/reference';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Glass } from '@/components/glass';
-import { IconButton } from '@/components/icon-button';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
+import { MapPanel } from '@/components/map/map-panel';
 import { useUnits } from '@/data/units';
 import { FlightRow } from '@/flights/flight-row';
 import { countFlights, describeRoute } from '@/flights/descriptions';
 import { CORNERS } from '@/theme/tokens';
 
 const ROW_HEIGHT = 84;
+const SHORT_SCREEN = 700;
+/** The most of the window's height that the flights take. */
+const LIST_SHARE = { short: 0.18, tall: 0.25 };
 
 type Heading = { title: string; subtitle: string; dates?: string };
 
@@ -45,24 +45,18 @@ export function SelectionPanel({ selection, legs, log, onClose }: Props): ReactN
   const { title, subtitle, dates }: Heading =
     selection.kind === 'airport' ? describeAirport(selection.id, legs, log) : describeRoute(legs, log.today, units);
   return (
-    <Glass role="region" aria-label={title} style={styles.panel}>
-      <Row gap={8} align="flex-start" style={styles.heading}>
-        <Column grow aria-live="polite">
-          <Text role="heading" aria-level={2} size="title" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text size="label" colour="secondary">
-            {subtitle}
-          </Text>
-          {dates !== undefined && (
-            <Text size="detail" colour="secondary">
-              {dates}
-            </Text>
-          )}
-        </Column>
-        <IconButton icon="x" label="Close" onPress={onClose} />
-      </Row>
-      <View style={[styles.list, { height: Math.min(legs.length * ROW_HEIGHT * fontScale, height * 0.25) }]}>
+    <MapPanel title={title} details={dates ? [subtitle, dates] : [subtitle]} onClose={onClose}>
+      <View
+        style={[
+          styles.list,
+          {
+            height: Math.min(
+              legs.length * ROW_HEIGHT * fontScale,
+              height * LIST_SHARE[height < SHORT_SCREEN ? 'short' : 'tall'],
+            ),
+          },
+        ]}
+      >
         <FlatList
           initialNumToRender={4}
           windowSize={5}
@@ -72,12 +66,10 @@ export function SelectionPanel({ selection, legs, log, onClose }: Props): ReactN
           renderItem={({ item }) => <FlightRow leg={item} today={log.today} />}
         />
       </View>
-    </Glass>
+    </MapPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: 6, borderRadius: CORNERS.panel },
-  heading: { paddingLeft: 14, paddingRight: 10, paddingTop: 10, paddingBottom: 4 },
   list: { borderRadius: CORNERS.lead, overflow: 'hidden' },
 });

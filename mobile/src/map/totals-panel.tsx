@@ -1,12 +1,13 @@
-import type { Leg } from '@godwit/core/flights';
-import { formatDate, inUnits } from '@godwit/core/format';
-import { totalsOf } from '@godwit/core/stats';
+import type { Leg, Log } from '@godwit/core/flights';
+import { formatCount, formatCountdown, formatDate, formatDateRange, inUnits, joinDetails } from '@godwit/core/format';
+import { totalsOf } from '@godwit/core/stats/summary';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Figures } from '@/components/figures';
 import { Glass } from '@/components/glass';
 import { IconButton } from '@/components/icon-button';
+import { useDismiss } from '@/components/map/use-dismiss';
 import { Slider } from '@/components/slider';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
@@ -17,24 +18,51 @@ import type { Replaying } from './use-replay';
 
 const MOST_STEPS = 400;
 
-type Props = {
-  flown: Leg[];
-  replay: Replaying;
-  /** Shown beside the play button while nothing plays. */ children: ReactNode;
-};
+const dateOf = ({ flight }: Leg): string => formatDate(flight.date, flight.datePrecision);
 
-/** The map's resting panel: the totals of what is shown, and the replay. */
-export function TotalsPanel({
-  flown,
-  replay: { moment, share, playing, toggle, seek, stop },
-  children,
-}: Props): ReactNode {
+/** When flights of one year were flown, as closely as their dates say. */
+function datesOf(flown: Leg[]): string {
+  const [first, last] = [flown[0], flown[flown.length - 1]];
+  const rough = [first, last].some(({ flight }) => (flight.datePrecision ?? 'day') !== 'day');
+  return rough ? String(first.year) : formatDateRange(first.flight.date, last.flight.date);
+}
+
+function Caption({ title, detail }: { title: string; detail: string }): ReactNode {
+  return (
+    <Column grow>
+      <Text weight={600}>{title}</Text>
+      <Text size="detail" colour="secondary">
+        {detail}
+      </Text>
+    </Column>
+  );
+}
+
+function NothingFlown({ upcoming, today }: Log): ReactNode {
+  const [next] = upcoming;
+  return (
+    <Row>
+      {next ? (
+        <Caption
+          title={formatCount(upcoming.length, 'upcoming flight')}
+          detail={joinDetails(`${next.from.city} to ${next.to.city}`, formatCountdown(today, next.flight.date))}
+        />
+      ) : (
+        <Caption title="No flights here" detail="Add one, or choose another year or trip." />
+      )}
+    </Row>
+  );
+}
+
+type Props = { log: Log; replay: Replaying; /** Shown beside the play button while nothing plays. */ bars: ReactNode };
+
+function Flown({ log: { flown }, replay: { moment, share, playing, toggle, seek, stop }, bars }: Props): ReactNode {
   const units = useUnits();
   const whole = totalsOf(flown);
   const totals = moment?.totals ?? whole;
-  const date = moment && formatDate(moment.leg.flight.date, moment.leg.flight.datePrecision);
+  useDismiss(moment !== undefined, stop);
   return (
-    <Glass role="region" aria-label="Totals" style={styles.panel}>
+    <>
       <Figures
         figures={[
           [totals.flights, 'flight'],
@@ -48,20 +76,17 @@ export function TotalsPanel({
           kind="filled"
           icon={playing ? 'pause' : 'play'}
           label={playing ? 'Pause the replay' : 'Replay your flights'}
-          disabled={flown.length === 0}
           onPress={toggle}
         />
-        {date === undefined ? (
-          children
-        ) : (
+        {moment ? (
           <>
             <Column grow>
               <Text size="label" weight={600} style={styles.date}>
-                {date}
+                {dateOf(moment.leg)}
               </Text>
               <Slider
                 label="Replay position"
-                valueText={date}
+                valueText={dateOf(moment.leg)}
                 value={share}
                 step={1 / Math.min(flown.length, MOST_STEPS)}
                 onChange={seek}
@@ -69,14 +94,25 @@ export function TotalsPanel({
             </Column>
             <IconButton icon="x" label="End the replay" onPress={stop} />
           </>
+        ) : (
+          bars || <Caption title="Replay" detail={datesOf(flown)} />
         )}
       </Row>
+    </>
+  );
+}
+
+/** The map's resting panel: the totals of what is shown and its replay, or what is still to come. */
+export function TotalsPanel(props: Props): ReactNode {
+  return (
+    <Glass role="region" aria-label="Totals" style={styles.panel}>
+      {props.log.flown.length > 0 ? <Flown {...props} /> : <NothingFlown {...props.log} />}
     </Glass>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: 20, paddingTop: 16, paddingBottom: 12, gap: 10, borderRadius: CORNERS.panel },
+  panel: { paddingHorizontal: 20, paddingVertical: 14, gap: 10, borderRadius: CORNERS.panel },
   controls: { minHeight: 52 },
   date: { marginBottom: -12 },
 });

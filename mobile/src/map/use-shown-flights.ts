@@ -9,8 +9,11 @@ import { useRecord } from '@/data/records';
 import { useIsAtLeast } from '@/theme/layout';
 import { useItinerary } from '@/trips/itinerary/use-itinerary';
 
+import { useShape } from './use-shape';
+
 /** The share of all visits that the map opens on. A far-off trip or two is left for the person to pan to. */
-const HOME_SHARE = { narrow: 0.9, wide: 0.97 };
+export const USUAL_SHARE = 0.9;
+const WIDE_FLAT_SHARE = 0.97;
 
 type ShownFlights = {
   log: Log;
@@ -27,6 +30,7 @@ type ShownFlights = {
 export function useShownFlights(): ShownFlights {
   const log = useLog();
   const wide = useIsAtLeast('tablet');
+  const flat = useShape() === 'flat';
   const { search, year, airline, cabin, trip: tripId } = useLocalSearchParams<FlightFilter>();
   const trip = useRecord('trips', tripId)?.id;
   const itinerary = useItinerary(trip ?? '');
@@ -35,6 +39,6 @@ export function useShownFlights(): ShownFlights {
   const shown = applyFilter(log, filter);
   // A trip with no flights shows its stops.
   const model = shown.legs.length > 0 ? mapOf(shown) : mapOfItinerary(itinerary);
-  const opening = focusOf(model, isFiltering(filter) ? 1 : HOME_SHARE[wide ? 'wide' : 'narrow']);
+  const opening = focusOf(model, isFiltering(filter) ? 1 : wide && flat ? WIDE_FLAT_SHARE : USUAL_SHARE);
   return { log, filter, shown, everyYear: applyFilter(log, { search, airline, cabin, trip }).flown, model, opening };
 }

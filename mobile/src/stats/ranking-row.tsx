@@ -1,6 +1,6 @@
 import { formatCount, formatDate, formatDistance, formatNumber } from '@godwit/core/format';
 import type { Units } from '@godwit/core/records';
-import { airportOfGroup, firstVisitTo, flagOf, type Group, groupName } from '@godwit/core/stats';
+import { airportOfGroup, firstVisitTo, type Group, groupName } from '@godwit/core/stats';
 import type { ReactNode } from 'react';
 import { Rect, Svg } from 'react-native-svg';
 
@@ -10,6 +10,7 @@ import { Touchable } from '@/components/touchable';
 import { useUnits } from '@/data/units';
 import { themedStyles, useColours } from '@/theme/theme';
 
+import { CountryMark } from './country-mark';
 import { openGroup, type Scope } from './scope';
 import { CARD_PADDING } from './stat-card';
 
@@ -49,7 +50,7 @@ export function RankingRow({ facet, group, most, scope }: Props): ReactNode {
       style={styles.row}
       activeStyle={styles.active}
     >
-      {facet === 'country' && <Text size="title">{flagOf(group.key)}</Text>}
+      {facet === 'country' && <CountryMark country={group.key} />}
       <Column style={styles.words}>
         <Text size="label" weight={facet === 'route' || facet === 'airport' ? 'mono' : 600} numberOfLines={1}>
           {title}

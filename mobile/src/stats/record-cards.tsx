@@ -51,7 +51,9 @@ export function RecordCards({ legs }: { legs: Leg[] }): ReactNode {
   return (
     <View style={[RANKING_TILE, { gap: CARD_GAP, flexDirection: wide ? 'column' : 'row' }]}>
       <RecordCard title="Longest flight" leg={records.longest} large={wide} />
-      <RecordCard title="Shortest flight" leg={records.shortest} large={wide} />
+      {records.shortest !== records.longest && (
+        <RecordCard title="Shortest flight" leg={records.shortest} large={wide} />
+      )}
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import { formatCount, formatNumber, inUnits } from '@godwit/core/format';
 import { lapsOfTheEarth, totalsOf } from '@godwit/core/stats';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider } from '@/components/card';
-import { type Figure, Figures } from '@/components/figures';
+import { Figures } from '@/components/figures';
 import { MapView } from '@/components/map/map-view';
-import { Column, Row } from '@/components/stack';
+import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useUnits } from '@/data/units';
 import { useIsAtLeast } from '@/theme/layout';
@@ -15,9 +15,6 @@ import { CORNERS } from '@/theme/tokens';
 import { figuresOf } from './figures-of';
 import { routeMapOf } from './route-map';
 import type { Scope } from './scope';
-
-// The narrowest screen that has room for all five figures, and what each one that runs to thousands adds.
-const ONE_LINE = { width: 370, perThousands: 30 };
 
 type Props = Pick<Scope, 'legs' | 'year'>;
 
@@ -32,22 +29,6 @@ function RouteMap({ legs, year }: Props): ReactNode {
         shape="flat"
       />
     </View>
-  );
-}
-
-/** On one line where they fit. Otherwise three to a line, so that no figure is left by itself. */
-function Counts({ figures }: { figures: Figure[] }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const long = figures.filter(([value]) => value >= 1000).length;
-  if (width / fontScale >= ONE_LINE.width + long * ONE_LINE.perThousands) return <Figures figures={figures} />;
-  return (
-    <Row wrap style={styles.thirds}>
-      {figures.map((figure) => (
-        <View key={figure[1]} style={styles.third}>
-          <Figures figures={[figure]} />
-        </View>
-      ))}
-    </Row>
   );
 }
 
@@ -68,7 +49,7 @@ export function TotalsCard({ legs, year }: Props): ReactNode {
           </Text>
         </Column>
         <Divider />
-        <Counts figures={figuresOf(totals)} />
+        <Figures figures={figuresOf(totals)} />
         {totals.estimated > 0 && (
           <Text size="detail" colour="secondary">
             {`Hours are estimated for ${formatCount(totals.estimated, 'flight')} with no times.`}
@@ -83,8 +64,6 @@ export function TotalsCard({ legs, year }: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', borderRadius: CORNERS.lead },
   totals: { padding: 20, justifyContent: 'center' },
-  thirds: { rowGap: 12 },
-  third: { minWidth: '33%', paddingRight: 8 },
   roomy: { padding: 32 },
   map: { width: '56%', minHeight: 320, margin: 8, borderRadius: CORNERS.card, overflow: 'hidden' },
 });

@@ -8,6 +8,7 @@ import { Button } from '../button';
 import { Chip, ChipStrip } from '../chips';
 import { MapView } from '../map/map-view';
 import type { MapHandle } from '../map/map-view.types';
+import { MAP_CORNER, ZoomButtons } from '../map/zoom-buttons';
 import { closeSheet, showSheet } from '../sheet';
 import { Column, Row } from '../stack';
 import { Text } from '../text';
@@ -16,7 +17,6 @@ import { CentrePin } from './centre-pin';
 import { MapBox } from './mini-map';
 import { PlaceSearch } from './place-search';
 import { useCities } from './use-cities';
-import { ZoomButtons } from './zoom-buttons';
 
 const SPAN_KM = 30;
 /** The height of all that the sheet holds besides the map. */
@@ -72,7 +72,7 @@ function PinPicker({ start, places = [], onDrop }: Props): ReactNode {
           onMoved={setPoint}
         />
         <CentrePin size={40} />
-        <ZoomButtons onZoom={(ratio) => map.current?.zoomBy(ratio)} />
+        <ZoomButtons style={MAP_CORNER} onZoom={(ratio) => map.current?.zoomBy(ratio)} />
       </MapBox>
       <Row gap={12}>
         <Column grow aria-live="polite">

@@ -78,9 +78,7 @@ export function artworkOf({ legs, year, units, model, view, detail }: Contents):
   const totals = totalsOf(legs);
   const title = `My ${year ?? 'life'} in the air`;
   const distance = formatDistance(totals.distanceKm, units);
-  const counts = figuresOf(totals)
-    .filter(([value]) => value > 0)
-    .map((figure) => formatCount(...figure));
+  const counts = figuresOf(totals).map((figure) => formatCount(...figure));
   const step = (width - MARGIN - 8) / counts.length;
   const bird = { at: [width - MARGIN - 100, 30] as Pixel, scale: 0.62 };
   const scene = sceneOf(model, view, MAP_COLOURS, { detail, unnamed: true });

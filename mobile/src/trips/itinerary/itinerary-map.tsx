@@ -10,8 +10,9 @@ import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { MapView } from '@/components/map/map-view';
 import type { MapHandle, MapViewProps } from '@/components/map/map-view.types';
+import { useDismiss } from '@/components/map/use-dismiss';
+import { MAP_CORNER, ZoomButtons } from '@/components/map/zoom-buttons';
 import { MapBox } from '@/components/place/mini-map';
-import { ZoomButtons } from '@/components/place/zoom-buttons';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -63,6 +64,7 @@ export function ItineraryMap({ itinerary }: { itinerary: Itinerary }): ReactNode
   const detail = attraction
     ? joinDetails(attraction.day && formatDateAs(attraction.day, 'EEE d MMM'), attraction.placeId ?? stay?.city)
     : stay && (describeStay(stay) || `Stop ${stay.number}`);
+  useDismiss(stay !== undefined, () => setSelection(undefined));
 
   return (
     <View style={styles.fill}>
@@ -74,7 +76,7 @@ export function ItineraryMap({ itinerary }: { itinerary: Itinerary }): ReactNode
         selection={selection}
         onSelect={setSelection}
       />
-      <ZoomButtons onZoom={(ratio) => map.current?.zoomBy(ratio)} />
+      <ZoomButtons style={MAP_CORNER} onZoom={(ratio) => map.current?.zoomBy(ratio)} />
       <Glass style={[styles.panel, { bottom: foot }]}>
         <Column grow aria-live="polite">
           {stay && (

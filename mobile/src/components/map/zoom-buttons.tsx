@@ -1,18 +1,17 @@
 import { ZOOM_STEP } from '@godwit/core/map';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ViewStyle } from 'react-native';
 
 import { IconButton } from '../icon-button';
 import { Column } from '../stack';
 
-/** They float in a map's top right corner. */
-export function ZoomButtons({ onZoom }: { onZoom: (ratio: number) => void }): ReactNode {
+export const MAP_CORNER: ViewStyle = { position: 'absolute', top: 12, right: 12 };
+
+export function ZoomButtons({ onZoom, style }: { onZoom: (ratio: number) => void; style?: ViewStyle }): ReactNode {
   return (
-    <Column gap={8} style={styles.corner}>
+    <Column gap={8} style={style}>
       <IconButton kind="glass" icon="plus" label="Zoom in" onPress={() => onZoom(ZOOM_STEP)} />
       <IconButton kind="glass" icon="minus" label="Zoom out" onPress={() => onZoom(1 / ZOOM_STEP)} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ corner: { position: 'absolute', top: 12, right: 12 } });
