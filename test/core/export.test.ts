@@ -54,7 +54,7 @@ describe('the text', () => {
     ];
     const text = flightsText(logOf(flights, '2026-01-01'), 'All time', 'km');
     expect(text).toMatch(
-      /— 1998 —\n\n1998 · LHR → EDI[^]*— 2025 —\n\n1 Mar 2025[^]*2 flights · 1,067 km · About 2 hours[^]*UPCOMING\n\n1 Feb 2026/,
+      /— 1998 —\n\n1998 · LHR → EDI[^]*— 2025 —\n\n1 Mar 2025[^]*2 flights · 1,067 km\nAbout 2 hours[^]*UPCOMING\n\n1 Feb 2026/,
     );
   });
 });
