@@ -16,7 +16,7 @@ export type Picture = { uri: string; name?: string; exif: Exif };
 /** Cancelling gives no pictures, and is not a refusal. */
 export type Picked = { refused: true } | { refused: false; pictures: Picture[] };
 
-export type Jpeg = { bytes: Bytes; width: number; height: number };
+type Jpeg = { bytes: Bytes; width: number; height: number };
 
 export type Pictures = {
   /** A browser can't hold the person to a `limit` above one, so count what comes back. */

@@ -1,6 +1,6 @@
 import type { Bytes, FileMime } from '@godwit/core/files';
 
-export type PlainCopy = {
+type PlainCopy = {
   uri: string;
   /** The copy as FormData takes it on this platform. */
   formPart: Blob;

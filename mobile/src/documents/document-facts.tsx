@@ -9,6 +9,10 @@ import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TripLink } from '@/components/trip-link';
 import { useRecord } from '@/data/records';
+import { useIsAtLeast } from '@/theme/layout';
+
+// A small phone's header cuts off a title of more than this.
+const SHORT_TITLE = 32;
 
 function Fact({ label, value }: { label: string; value: string | null }): ReactNode {
   if (!value) return null;
@@ -25,11 +29,13 @@ function Fact({ label, value }: { label: string; value: string | null }): ReactN
 }
 
 export function DocumentFacts({ document }: { document: TravelDocument }): ReactNode {
-  const { type, provider, validFrom, validTo, notes, tripId } = document;
+  const { type, title, provider, validFrom, validTo, notes, tripId } = document;
   const words = WORDING[type];
+  const isCutOff = !useIsAtLeast('tablet') && title.length > SHORT_TITLE;
   const trip = useRecord('trips', tripId);
   return (
     <RowGroup>
+      {isCutOff && <Fact label="Title" value={title} />}
       {Boolean(validFrom ?? validTo) && (
         <Row align="flex-start">
           <Fact label={words.validFrom} value={validFrom && formatDate(validFrom)} />

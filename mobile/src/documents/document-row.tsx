@@ -26,7 +26,11 @@ const ICONS: Record<DocumentType, IconName> = {
   other: 'paperclip',
 };
 
-type Props = { document: TravelDocument; /** Leave it off in a trip's own list. */ showsTrip?: boolean };
+type Props = {
+  document: TravelDocument;
+  /** Leave it off in a trip's own list. */
+  showsTrip?: boolean;
+};
 
 /** A row that opens a document. While locked it shows nothing secret, so it can be listed anywhere. */
 export function DocumentRow({ document, showsTrip }: Props): ReactNode {

@@ -1,11 +1,9 @@
 import { WORDING } from '@godwit/core/documents';
 import type { TravelDocument } from '@godwit/core/records';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
-import { Card, Divider } from '@/components/card';
 import { goBack, InnerHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { columnStyle, Screen } from '@/components/screen';
@@ -15,43 +13,19 @@ import { Text } from '@/components/text';
 import { attempt } from '@/components/toast';
 import { useData } from '@/data/context';
 import { useIsAtLeast } from '@/theme/layout';
-import { CORNERS, LIST_PADDING } from '@/theme/tokens';
+import { LIST_PADDING } from '@/theme/tokens';
 
 import { deleteDocument, editDocument } from './actions';
 import { DocumentFacts } from './document-facts';
 import { ExpiryTag } from './expiry-tag';
-import { FileLine } from './file-line';
+import { FileCard } from './file-card';
 import { OpenDocument } from './open-document';
 import { ReferenceCard } from './reference-card';
 import { SyncNotices } from './sync-notices';
-import { FileView } from './viewer/file-view';
-import { ShareButton } from './viewer/share-button';
-import { useOpenedFile } from './viewer/use-opened-file';
 
 const back = (): void => goBack('/documents');
 
-function FileCard({ document, whole }: { document: TravelDocument; whole?: boolean }): ReactNode {
-  const opening = useOpenedFile(document);
-  const enlarge = (): void => router.push({ pathname: '/documents/file', params: { id: document.id } });
-  return (
-    <Card style={[styles.file, whole && styles.fill]}>
-      <View style={whole ? styles.fill : styles.preview}>
-        <FileView {...opening} onEnlarge={whole ? undefined : enlarge} />
-      </View>
-      <Divider />
-      <Row gap={8} style={styles.caption}>
-        <Column grow>
-          <Text weight={500} numberOfLines={1}>
-            {document.fileName ?? document.title}
-          </Text>
-          <FileLine document={document} />
-        </Column>
-        {whole && <IconButton icon="maximize-2" label="Open full screen" onPress={enlarge} />}
-        <ShareButton document={document} file={opening.file} />
-      </Row>
-    </Card>
-  );
-}
+const isBare = ({ reference, validFrom, validTo }: TravelDocument): boolean => !(reference ?? validFrom ?? validTo);
 
 function Details({ document }: { document: TravelDocument }): ReactNode {
   const data = useData();
@@ -80,6 +54,9 @@ function Details({ document }: { document: TravelDocument }): ReactNode {
       {!hasFile && (
         <Button kind="outlined" icon="paperclip" label="Attach a file" onPress={() => editDocument(document)} />
       )}
+      {hasFile && isBare(document) && (
+        <Button kind="outlined" icon="plus" label="Add number and dates" onPress={() => editDocument(document)} />
+      )}
       <Button
         kind="dangerText"
         icon="trash-2"
@@ -107,10 +84,6 @@ export function DocumentScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  file: { borderRadius: CORNERS.dialog, overflow: 'hidden' },
-  fill: { flex: 1 },
-  preview: { height: 300 },
-  caption: { paddingHorizontal: 14, paddingVertical: 10 },
   panes: { paddingTop: 8, paddingBottom: 32 },
   // Wider than its cards, so that their shadows aren't cut off.
   side: { flexGrow: 0, width: 400, marginLeft: -LIST_PADDING, marginTop: -8 },

@@ -1,5 +1,4 @@
 import { searchDocuments, WORDING } from '@godwit/core/documents';
-import { joinDetails } from '@godwit/core/format';
 import { DOCUMENT_TYPES, type DocumentType } from '@godwit/core/records';
 import { type ReactNode, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +12,6 @@ import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { SearchBox } from '@/components/search-box';
 import { Text } from '@/components/text';
-import { useHoldsAllFiles } from '@/data/files/use-uploads';
 import { useRecords } from '@/data/records';
 import { useIsFirstPullPending } from '@/data/syncing';
 import { useIsWideBrowser } from '@/theme/layout';
@@ -21,6 +19,7 @@ import { useIsWideBrowser } from '@/theme/layout';
 import { addDocument } from './actions';
 import { DocumentList } from './document-list';
 import { lockNow, useLockState } from './lock/lock-state';
+import { SafeStatus } from './safe-status';
 
 const back = (): void => goBack('/more');
 
@@ -32,8 +31,8 @@ function NoDocuments(): ReactNode {
       title="No documents yet"
       steps={[
         ['paperclip', 'Keep visas, tickets, insurance and memberships, each with its PDF or photo.'],
-        ['wifi-off', 'They open with no signal, on every device that you sign in on.'],
-        ['lock', 'Turn on Document lock in More, and it takes your face, fingerprint or passcode to see them.'],
+        ['wifi-off', 'They open with no signal, on each of your devices.'],
+        ['lock', 'Document lock, in More, puts them behind your face, fingerprint or passcode.'],
       ]}
       footnote="Files, reference numbers and notes are encrypted on this device and on the server."
     >
@@ -47,7 +46,6 @@ export function DocumentsScreen(): ReactNode {
   const { on, locked } = useLockState();
   const { bottom } = useSafeAreaInsets();
   const wide = useIsWideBrowser();
-  const allHeld = useHoldsAllFiles(documents);
   const [chosen, setChosen] = useState<DocumentType>();
   const [typed, setTyped] = useState<string>();
 
@@ -63,12 +61,11 @@ export function DocumentsScreen(): ReactNode {
   const type = types.find((kind) => kind === chosen);
   const found = searchDocuments(documents, typed ?? '', locked).filter((document) => !type || document.type === type);
   const unlocked = on && !locked;
-  const subtitle = unlocked ? 'Unlocked' : joinDetails(locked ? 'Locked' : 'Encrypted', allHeld && 'saved offline');
   const add = { label: 'Add document', onPress: () => addDocument(type) };
 
   const header = (
     <>
-      <InnerHeader title="Documents" subtitle={subtitle} onBack={back}>
+      <InnerHeader title="Documents" subtitle={<SafeStatus documents={documents} />} onBack={back}>
         {unlocked && <IconButton icon="lock" label="Lock now" onPress={lockNow} />}
         {typed === undefined && <IconButton icon="search" label="Search documents" onPress={() => setTyped('')} />}
         {wide && <Button compact icon="plus" {...add} />}

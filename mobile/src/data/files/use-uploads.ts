@@ -16,7 +16,7 @@ export type FileStatus = {
   held: boolean;
 };
 
-export type Uploads = {
+type Uploads = {
   /** How many photos and documents this device has yet to upload, the failed ones included. */
   waiting: number;
   failed: number;

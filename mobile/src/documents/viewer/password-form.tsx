@@ -15,7 +15,7 @@ export function PasswordForm({ wasWrong, onEnter }: Props): ReactNode {
     <Column gap={12} style={styles.form}>
       <TextField
         label="The PDF’s password"
-        hint="Whoever sent it set this. Godwit doesn’t keep it."
+        hint="Its sender set it. It isn’t saved."
         error={wasWrong && typed === '' ? 'That didn’t open it. Try again.' : undefined}
         value={typed}
         onChange={setTyped}
