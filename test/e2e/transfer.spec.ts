@@ -139,23 +139,23 @@ test('a spreadsheet is told to be UTF-8, then has its columns and its dates sett
   await expect.poll(() => outlines(traveller)).toEqual(['2023-03-04 HEL ARN - - -']);
 });
 
-test('a long import shows how far its saving has got', async ({ page, start, traveller }) => {
+test('a long import shows how far its checking has got', async ({ page, start, traveller }) => {
   await start('/import');
-  await chooseLog(page, asMyFlightradar24(madeUpLog(60)));
-  await button(page, 'Import 60 flights').waitFor();
+  await chooseLog(page, asMyFlightradar24(madeUpLog(200)));
+  await button(page, 'Import 200 flights').waitFor();
   // With a clock that races, every flight takes long enough to be followed by a pause.
   await page.evaluate(() => {
     const [now, wait] = [Date.now, window.setTimeout];
     let ahead = 0;
     Date.now = () => now() + (ahead += 50);
-    window.setTimeout = (work, ms, ...rest) => wait(work, ms || 50, ...rest);
+    window.setTimeout = (work, ms, ...rest) => wait(work, ms || 15, ...rest);
   });
-  await button(page, 'Import 60 flights').click();
-  await expect(page.getByRole('progressbar', { name: 'Saving your flights' })).toHaveAttribute(
+  await button(page, 'Import 200 flights').click();
+  await expect(page.getByRole('progressbar', { name: 'Checking your flights' })).toHaveAttribute(
     'aria-valuenow',
     /^[1-9]/,
   );
-  await expect.poll(() => traveller.list('flights')).toHaveLength(60);
+  await expect.poll(() => traveller.list('flights')).toHaveLength(200);
 });
 
 test.describe('with the app installed', () => {

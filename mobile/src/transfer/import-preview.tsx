@@ -25,6 +25,9 @@ import { reviewItemsOf } from './review-items';
 import { ReviewRow } from './review-row';
 import type { Reading } from './use-reading';
 
+// Fewer flights than this are saved before a bar could be read.
+const SLOW_TO_SAVE = 200;
+
 type Props = {
   reading: Reading;
   progress: number | undefined;
@@ -39,11 +42,11 @@ export function ImportPreview({ reading, progress, onAnswer, onChoose }: Props):
   // Until the log has arrived on this device, its flights would look new.
   const waitsForLog = useIsFirstPullPending();
   const [wanted, setWanted] = useState<readonly number[]>([]);
-  const [saved, setSaved] = useState(0);
+  const [checked, setChecked] = useState(0);
   const navigation = useNavigation();
   const { run, busy, error } = useAction(async (rows: Reading['log']['rows']) => {
-    setSaved(0);
-    await saveImport(data, file.name, rows, setSaved);
+    setChecked(0);
+    await saveImport(data, file.name, rows, setChecked);
     // A long save carries on if the person leaves, and must not pull them back.
     if (navigation.isFocused()) router.dismissTo('/');
   });
@@ -65,7 +68,9 @@ export function ImportPreview({ reading, progress, onAnswer, onChoose }: Props):
   const footer = !isOpen && (
     <ActionBar error={error}>
       {progress !== undefined && <ImportProgress step="Reading the file" share={progress} />}
-      {busy && saved > 0 && <ImportProgress step="Saving your flights" share={saved} />}
+      {busy && chosen.length >= SLOW_TO_SAVE && (
+        <ImportProgress step={checked < 1 ? 'Checking your flights' : 'Saving your flights'} share={checked} />
+      )}
       <Button
         label={chosen.length > 0 ? `Import ${formatCount(chosen.length, 'flight')}` : 'Nothing new to import'}
         disabled={chosen.length === 0 || progress !== undefined}

@@ -9,7 +9,7 @@ export function ImportProgress({ step, share }: { step: string; share: number })
   return (
     <Column gap={6}>
       <Text size="detail" colour="secondary" aria-hidden>
-        {`${step} · ${Math.floor(share * 100)}%`}
+        {share > 0 && share < 1 ? `${step} · ${Math.floor(share * 100)}%` : `${step}…`}
       </Text>
       <ProgressBar share={share} label={step} />
     </Column>

@@ -12,11 +12,16 @@ type LastImport = { userId: string; fileName: string; flights: number; saved: Ed
 /** The latest import can be undone until the app is closed. */
 export const useLastImport = create<{ last?: LastImport }>(() => ({}));
 
+/** Hears the share that has been checked. At 1, the flights are being written to the device. */
 type OnProgress = (share: number) => void;
 
 /** Checking thousands of flights takes seconds, so it is done between frames. They are still saved all or none. */
 async function saveInStretches({ engine, syncSoon }: Data, edits: Edit[], onProgress?: OnProgress): Promise<void> {
-  await engine.save(edits, (all, check) => mapInStretches(all, check, (done) => onProgress?.(done / all.length)));
+  await engine.save(edits, async (all, check) => {
+    const checked = await mapInStretches(all, check, (done) => onProgress?.(done / all.length));
+    onProgress?.(1);
+    return checked;
+  });
   syncSoon();
 }
 
