@@ -1,5 +1,6 @@
 import { groupByCategory, groupHeading } from '@godwit/core/checklists';
-import { type ReactNode, use, useEffect, useRef } from 'react';
+import { type ReactNode, use, useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { ScrollerContext } from '@/components/scroller';
 import { SortableList } from '@/components/sortable/sortable-list';
@@ -12,6 +13,9 @@ import { type Line, type LineChange, LineRow } from './line-row';
 
 // The list makes room for a row only once it has measured it.
 const LAYOUT_MS = 200;
+const FIRST_DRAWN = 20;
+
+const textOf = ({ text }: Line): string => text;
 
 type Props<T extends Line> = {
   lines: T[];
@@ -39,7 +43,31 @@ function useFollowAdditions(last: Line | undefined, count: number): void {
 export function LineList<T extends Line>({ lines, onChange, onMove, onDelete }: Props<T>): ReactNode {
   const groups = groupByCategory(lines);
   useFollowAdditions(groups.at(-1)?.lines.at(-1), lines.length);
-  return groups.map((group) => {
+  // A long list shows its first screenful before it draws the rest.
+  const drawn = useDeferredValue(Infinity, FIRST_DRAWN);
+
+  // These keep their identity, so that ticking one line doesn't draw them all again.
+  const change = useLatestCallback(onChange);
+  const categorise = useLatestCallback(({ id, category: now }: T) =>
+    chooseCategory(lines, now, (category) => change(id, { category })),
+  );
+  const remove = useLatestCallback((line: T) =>
+    attempt(async () => showToast('Item deleted', { label: 'Undo', onPress: await onDelete(line) })),
+  );
+  const renderRow = useCallback(
+    (line: T, handle: ReactNode) => (
+      <LineRow
+        line={line}
+        handle={handle}
+        onChange={(changed) => change(line.id, changed)}
+        onCategorise={() => categorise(line)}
+        onDelete={() => remove(line)}
+      />
+    ),
+    [change, categorise, remove],
+  );
+
+  return groupByCategory(groups.flatMap((group) => group.lines).slice(0, drawn)).map((group) => {
     const heading = groupHeading(group, groups);
     return (
       <Column key={group.category?.toLowerCase() ?? ''} gap={8}>
@@ -47,19 +75,9 @@ export function LineList<T extends Line>({ lines, onChange, onMove, onDelete }: 
         <SortableList
           rows={group.lines}
           gap={6}
-          nameOf={({ text }) => text}
+          nameOf={textOf}
           onMove={(id, toIndex) => attempt(() => onMove(id, toIndex, group.lines))}
-          renderRow={(line, handle) => (
-            <LineRow
-              line={line}
-              handle={handle}
-              onChange={(change) => onChange(line.id, change)}
-              onCategorise={() => chooseCategory(lines, line.category, (category) => onChange(line.id, { category }))}
-              onDelete={() =>
-                attempt(async () => showToast('Item deleted', { label: 'Undo', onPress: await onDelete(line) }))
-              }
-            />
-          )}
+          renderRow={renderRow}
         />
       </Column>
     );

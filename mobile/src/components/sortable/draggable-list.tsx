@@ -1,8 +1,9 @@
-import { type KeyboardEvent, type ReactNode, use, useImperativeHandle } from 'react';
+import { type KeyboardEvent, type ReactNode, use, useCallback, useImperativeHandle } from 'react';
 import { Platform, type ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import useLatestCallback from 'use-latest-callback';
 
 import { feel } from '@/device/haptics';
 import { TOUCH_SIZE } from '@/theme/tokens';
@@ -62,6 +63,14 @@ export function DraggableList<T extends { id: string }>({
   // Set before the grid's own effects run, since they start watching the scroll position.
   useImperativeHandle<ScrollView | null, ScrollView | null>(scrollable, () => scroller, [scroller]);
 
+  // These keep their identity, so the grid draws again only the rows that changed.
+  const step = useLatestCallback((id: string, to: number) => rows[to] && onMove(id, to));
+  const renderItem = useCallback(
+    ({ item, index }: { item: T; index: number }) =>
+      renderRow(item, <Grip name={nameOf(item)} onStep={(by) => step(item.id, index + by)} />),
+    [renderRow, nameOf, step],
+  );
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <Sortable.Grid
@@ -83,13 +92,7 @@ export function DraggableList<T extends { id: string }>({
         overDrag="vertical"
         onDragStart={() => feel('choice')}
         onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && onMove(key, toIndex)}
-        renderItem={({ item, index }) =>
-          renderRow(
-            item,
-            <Grip name={nameOf(item)} onStep={(step) => rows[index + step] && onMove(item.id, index + step)} />,
-            index,
-          )
-        }
+        renderItem={renderItem}
       />
     </GestureHandlerRootView>
   );

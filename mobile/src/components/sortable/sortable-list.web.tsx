@@ -20,9 +20,9 @@ export function SortableList<T extends { id: string }>(props: SortableListProps<
   if (loaded) return <loaded.DraggableList {...props} />;
   return (
     <Column gap={props.gap}>
-      {props.rows.map((row, index) => (
+      {props.rows.map((row) => (
         <Fragment key={row.id}>
-          {props.renderRow(row, <View style={{ width: TOUCH_SIZE, height: TOUCH_SIZE }} />, index)}
+          {props.renderRow(row, <View style={{ width: TOUCH_SIZE, height: TOUCH_SIZE }} />)}
         </Fragment>
       ))}
     </Column>
