@@ -1,5 +1,4 @@
 export * from './expiry.ts';
 export * from './file-names.ts';
 export * from './groups.ts';
-export * from './pdf.ts';
 export * from './wording.ts';

@@ -2,17 +2,11 @@ import { z } from 'zod';
 
 import { type AnyRecord, type Entity, limitGroupOf, RULES } from './entities.ts';
 import { envelopeSchema, id } from './fields.ts';
-import { RefusedError, refusalFrom } from './refusal.ts';
+import { checked, RefusedError } from './refusal.ts';
 
 const MAX_ALSO_DELETED = 10_000;
 
 const tripDeleteSchema = z.object({ alsoDelete: z.array(id).max(MAX_ALSO_DELETED).nullish() });
-
-function parse<T>(schema: z.ZodType<T>, value: unknown): T {
-  const result = schema.safeParse(value);
-  if (!result.success) throw new RefusedError(refusalFrom(result.error));
-  return result.data;
-}
 
 /**
  * The one check that a record passes on the device and again on the server.
@@ -20,13 +14,13 @@ function parse<T>(schema: z.ZodType<T>, value: unknown): T {
  */
 export function checkRecord(entity: Entity, value: unknown): AnyRecord {
   const { schema, complete, deleteIsFinal } = RULES[entity];
-  const envelope = parse(envelopeSchema, value);
+  const envelope = checked(envelopeSchema, value);
   if (envelope.deletedAt) {
-    if (entity === 'trips') return { ...envelope, ...parse(tripDeleteSchema, value) };
+    if (entity === 'trips') return { ...envelope, ...checked(tripDeleteSchema, value) };
     // A record can always be deleted, whatever is wrong with the rest of it.
     if (deleteIsFinal || !schema.safeParse(value).success) return envelope;
   }
-  const fields = parse(schema, value);
+  const fields = checked(schema, value);
   return Object.assign(complete?.(fields) ?? fields, envelope);
 }
 

@@ -20,3 +20,10 @@ export class RefusedError extends Error {
 export function refusalFrom({ issues: [{ message, path }] }: z.ZodError): Refusal {
   return { code: 'invalid', message, field: path.length > 0 ? path.join('.') : undefined };
 }
+
+/** The value as its schema tidies it. Throws a RefusedError that names its first fault. */
+export function checked<T>(schema: z.ZodType<T>, value: unknown): T {
+  const result = schema.safeParse(value);
+  if (!result.success) throw new RefusedError(refusalFrom(result.error));
+  return result.data;
+}

@@ -1,11 +1,8 @@
-import { codeRequestSchema } from '@godwit/core/records';
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { checked, codeRequestSchema } from '@godwit/core/records';
+import { type ReactNode, useState } from 'react';
 
 import { useServices } from '@/api/services';
 import { Button } from '@/components/button';
-import { useField } from '@/components/field';
 import { Column } from '@/components/stack';
 import { TextField } from '@/components/text-field';
 import { useAction } from '@/components/use-action';
@@ -14,20 +11,18 @@ import { type Challenge, requestCode } from './challenge';
 
 export function EmailForm({ initial, onSent }: { initial: string; onSent: (challenge: Challenge) => void }): ReactNode {
   const { serverUrl } = useServices();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(codeRequestSchema),
-    defaultValues: { email: initial },
+  const [typed, setTyped] = useState(initial);
+  const { run, busy, error } = useAction(async () => {
+    const { email } = checked(codeRequestSchema, { email: typed });
+    onSent(await requestCode(serverUrl, email));
   });
-  const field = useField(control, 'email');
-  const { run, busy, error } = useAction(() =>
-    handleSubmit(async ({ email }) => onSent(await requestCode(serverUrl, email)))(),
-  );
   return (
     <Column gap={20}>
       <TextField
-        {...field}
         label="Email"
-        error={field.error ?? error}
+        value={typed}
+        onChange={setTyped}
+        error={error}
         hint="We’ll send you a code. If you’re new, that makes your account."
         placeholder="ada@example.com"
         inputMode="email"

@@ -1,5 +1,5 @@
 import { groupByCategory } from '@godwit/core/checklists';
-import { itemSchema, RefusedError, refusalFrom } from '@godwit/core/records';
+import { checked, itemSchema } from '@godwit/core/records';
 
 import { showMenu } from '@/components/menu';
 import { askForText } from '@/components/questions';
@@ -12,11 +12,6 @@ export function chooseCategory(
   chosen: Category,
   onChoose: (category: Category) => unknown,
 ): void {
-  function create(typed: string): unknown {
-    const { data, error } = itemSchema.shape.category.safeParse(typed);
-    if (error) throw new RefusedError(refusalFrom(error));
-    return onChoose(data);
-  }
   const categories = groupByCategory([...lines, { category: chosen }, { category: null }]).map(
     ({ category }) => category,
   );
@@ -37,7 +32,7 @@ export function chooseCategory(
             label: 'Name',
             placeholder: 'Clothes',
             confirm: 'Use category',
-            onSave: create,
+            onSave: (typed) => onChoose(checked(itemSchema.shape.category, typed)),
           }),
       },
     ],

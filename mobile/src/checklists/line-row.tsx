@@ -16,7 +16,6 @@ import { RenameField } from './rename-field';
 
 // On a narrower screen the words need the room, and a long press opens the menu.
 const ROOM_FOR_MENU = 360;
-const MENU_ACTION = [{ name: 'longpress', label: 'Change category or delete' }];
 
 /** An item of a checklist, or a line of a template, which can't be ticked. */
 export type Line = {
@@ -74,8 +73,6 @@ export function LineRow({
               {tick}
               <Touchable
                 aria-label={`Rename ${text}`}
-                accessibilityActions={MENU_ACTION}
-                onAccessibilityAction={showActions}
                 shrink={1}
                 onPress={() => setRenaming(true)}
                 onLongPress={showActions}

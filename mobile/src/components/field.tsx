@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { type Control, type FieldPath, type FieldPathValue, type FieldValues, useController } from 'react-hook-form';
 import { View, type ViewProps } from 'react-native';
 
 import { themedStyles } from '@/theme/theme';
@@ -18,18 +17,6 @@ export type Bound<Value, Changed = Value> = {
   /** Lets a form move to the field that holds an error. */
   onMount?: (input: unknown) => void;
 };
-
-/** Binds a field of the kit to a form: `<TextField label="Seat" {...useField(control, 'seat')} />`. */
-export function useField<Values extends FieldValues, Name extends FieldPath<Values>, Checked>(
-  control: Control<Values, unknown, Checked>,
-  name: Name,
-): Bound<FieldPathValue<Values, Name>> {
-  const {
-    field: { value, onChange, ref: onMount },
-    fieldState,
-  } = useController({ control, name });
-  return { value, onChange, onMount, error: fieldState.error?.message };
-}
 
 /** A label above, and a hint below that an error replaces. */
 export function Field({

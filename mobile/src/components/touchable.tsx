@@ -9,6 +9,9 @@ import type { TouchableProps } from './touchable.types';
 
 const SPRING = { damping: 20, stiffness: 400, mass: 0.6 };
 
+// A screen reader can't hold a finger down.
+const LONG_PRESS = [{ name: 'longpress', label: 'More actions' }];
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** Everything that can be pressed is built on this. */
@@ -19,6 +22,8 @@ export function Touchable({ style, activeStyle, shrink = 0.97, haptic, onPress, 
     <AnimatedPressable
       role="button"
       delayLongPress={LONG_PRESS_MS}
+      accessibilityActions={props.onLongPress && LONG_PRESS}
+      onAccessibilityAction={props.onLongPress}
       {...props}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}

@@ -21,8 +21,6 @@ import { themedStyles } from '@/theme/theme';
 import { openFlight, showFlightMenu } from './actions';
 import { RouteCodes } from './route-codes';
 
-const MENU_ACTION = [{ name: 'longpress', label: 'Edit, repeat or delete' }];
-
 type Props = {
   leg: Leg;
   today: string;
@@ -72,8 +70,6 @@ export function FlightRow({
         .filter(Boolean)
         .join(', ')}
       accessibilityHint="Press and hold for more actions"
-      accessibilityActions={MENU_ACTION}
-      onAccessibilityAction={showActions}
       onPress={() => onPress(leg)}
       onLongPress={showActions}
       shrink={1}

@@ -1,4 +1,4 @@
-import { photoSchema, RefusedError, refusalFrom } from '@godwit/core/records';
+import { checked, photoSchema } from '@godwit/core/records';
 
 import { askForText } from '@/components/questions';
 
@@ -10,10 +10,6 @@ export function askForCaption(caption: string | null, onSave: (caption: string |
     placeholder: 'Fuji, out of the cloud at last',
     initial: caption ?? '',
     confirm: 'Save caption',
-    onSave(text) {
-      const checked = photoSchema.shape.caption.safeParse(text);
-      if (!checked.success) throw new RefusedError(refusalFrom(checked.error));
-      return onSave(checked.data);
-    },
+    onSave: (text) => onSave(checked(photoSchema.shape.caption, text)),
   });
 }

@@ -17,6 +17,8 @@ export function AppStack(): ReactNode {
       screenLayout={({ children }) => <Page>{children}</Page>}
       screenOptions={({ route }) => ({
         headerShown: false,
+        // On iOS 26 a swipe anywhere would go back, and take the place of a row's, a photo's or a map's.
+        fullScreenGestureEnabled: false,
         ...(process.env.EXPO_OS === 'web' ? IN_A_BROWSER : isFormRoute(route) && AS_SHEET),
       })}
     />

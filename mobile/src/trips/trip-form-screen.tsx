@@ -8,7 +8,7 @@ import type { z } from 'zod';
 
 import { RowGroup } from '@/components/card';
 import { DateField } from '@/components/date-field';
-import { Field, useField } from '@/components/field';
+import { Field } from '@/components/field';
 import { Form } from '@/components/form';
 import { FieldGroup, SideBySide } from '@/components/form-layout';
 import { goBack } from '@/components/header';
@@ -16,6 +16,7 @@ import { MissingScreen } from '@/components/missing-screen';
 import { Paged } from '@/components/paged';
 import { TextField } from '@/components/text-field';
 import { TickRow } from '@/components/tick-row';
+import { useField } from '@/components/use-field';
 import { useData } from '@/data/context';
 import { useLog } from '@/data/log';
 import { newId } from '@/device/ids';

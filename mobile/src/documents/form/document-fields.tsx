@@ -5,10 +5,10 @@ import type { Control } from 'react-hook-form';
 
 import { ChoiceField } from '@/components/choice-field';
 import { DateField } from '@/components/date-field';
-import { useField } from '@/components/field';
 import { FieldGroup, SideBySide } from '@/components/form-layout';
 import { TextField } from '@/components/text-field';
 import { TripField } from '@/components/trip-field';
+import { useField } from '@/components/use-field';
 
 import type { CheckedDraft, Draft } from './draft';
 

@@ -4,11 +4,11 @@ import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useField } from '@/components/field';
 import { Form } from '@/components/form';
 import { goBack } from '@/components/header';
 import { MissingScreen } from '@/components/missing-screen';
 import { showToast } from '@/components/toast';
+import { useField } from '@/components/use-field';
 import { useData } from '@/data/context';
 
 import { deleteDocument } from '../actions';

@@ -7,10 +7,10 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/button';
-import { useField } from '@/components/field';
 import { Column } from '@/components/stack';
 import { SubmitContext, TextField } from '@/components/text-field';
 import { useAction } from '@/components/use-action';
+import { useField } from '@/components/use-field';
 
 import { deviceLockOf, setDeviceLock } from './lock-state';
 import { afterGuess, isPasscode, LEAST_PASSCODE_LENGTH, newPasscode, type Passcode } from './passcode';

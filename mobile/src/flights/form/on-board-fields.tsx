@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { ChoiceField } from '@/components/choice-field';
-import { useField } from '@/components/field';
 import { FieldGroup, SideBySide } from '@/components/form-layout';
 import { Notice } from '@/components/notice';
 import { Column } from '@/components/stack';
@@ -13,6 +12,7 @@ import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { TripField } from '@/components/trip-field';
 import { TypeAhead } from '@/components/type-ahead';
+import { useField } from '@/components/use-field';
 import { useRecord } from '@/data/records';
 
 import type { DraftForm } from './draft-form';

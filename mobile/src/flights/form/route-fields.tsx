@@ -3,8 +3,8 @@ import { prepareAirportSearch } from '@godwit/core/reference';
 import { type ReactNode, useEffect } from 'react';
 
 import { DateField } from '@/components/date-field';
-import { useField } from '@/components/field';
 import { FieldGroup } from '@/components/form-layout';
+import { useField } from '@/components/use-field';
 import { useIsWideBrowser } from '@/theme/layout';
 
 import { AirportField } from './airport-field';

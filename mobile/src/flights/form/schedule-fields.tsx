@@ -6,13 +6,13 @@ import { useWatch } from 'react-hook-form';
 
 import { RowGroup } from '@/components/card';
 import { TimeField } from '@/components/date-field';
-import { useField } from '@/components/field';
 import { FieldGroup, SideBySide } from '@/components/form-layout';
 import { ListRow } from '@/components/list-row';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { TypeAhead } from '@/components/type-ahead';
+import { useField } from '@/components/use-field';
 
 import { type DraftForm, fill } from './draft-form';
 import { DurationWarning } from './measures';

@@ -9,7 +9,6 @@ import type { z } from 'zod';
 
 import { RowGroup } from '@/components/card';
 import { DateField } from '@/components/date-field';
-import { useField } from '@/components/field';
 import { Form } from '@/components/form';
 import { FieldGroup } from '@/components/form-layout';
 import { goBack } from '@/components/header';
@@ -20,6 +19,7 @@ import { PinField } from '@/components/place/pin-field';
 import { PlaceSearch } from '@/components/place/place-search';
 import { SwitchRow } from '@/components/switch-row';
 import { TextField } from '@/components/text-field';
+import { useField } from '@/components/use-field';
 import { useData } from '@/data/context';
 import { useRecord, useRecords } from '@/data/records';
 import { newId } from '@/device/ids';

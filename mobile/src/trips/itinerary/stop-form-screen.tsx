@@ -9,7 +9,6 @@ import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { DateField } from '@/components/date-field';
-import { useField } from '@/components/field';
 import { Form } from '@/components/form';
 import { FieldGroup, SideBySide } from '@/components/form-layout';
 import { goBack } from '@/components/header';
@@ -17,6 +16,7 @@ import { MissingScreen } from '@/components/missing-screen';
 import { PinField } from '@/components/place/pin-field';
 import { PlaceSearch } from '@/components/place/place-search';
 import { useCities } from '@/components/place/use-cities';
+import { useField } from '@/components/use-field';
 import { useData } from '@/data/context';
 import { useLog } from '@/data/log';
 import { useRecord, useRecords } from '@/data/records';
