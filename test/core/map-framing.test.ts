@@ -2,7 +2,9 @@ import { distanceKm } from '@godwit/core/geo';
 import {
   EMPTY_MAP,
   frame,
+  layOut,
   leastTiledScale,
+  loadDetail,
   locator,
   moved,
   pointsAlong,
@@ -96,4 +98,11 @@ test('a close view of open country has a grid, and a scale in parts of a kilomet
   expect(lines(over(2000))).toEqual([]);
   expect(lines(over(1)).length).toBeGreaterThan(8);
   expect(scaleBarOf(over(1), 'km').label).toBe('0.2 km');
+});
+
+test('the town under a pin is named beneath it', async () => {
+  const kyoto = { lat: 35.021, lon: 135.754 };
+  const view = frame({ points: [kyoto], spanKm: 30 }, PHONE, 'flat');
+  const { labels } = layOut({ ...EMPTY_MAP, pins: [{ ...kyoto, size: 40 }] }, view, undefined, await loadDetail(2));
+  expect(labels.find(({ text }) => text === 'Kyoto').at[1]).toBeGreaterThan(PHONE.height / 2);
 });

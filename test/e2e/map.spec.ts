@@ -206,6 +206,25 @@ test.describe('with a mouse and keys', () => {
     }
   });
 
+  test('a drag along the bars that comes back to its start leaves that year chosen', async ({
+    page,
+    start,
+    traveller,
+  }) => {
+    await saveFlights(traveller, THERE_AND_BACK);
+    await start();
+    const [first, second] = [2024, 2025].map((year) => page.getByRole('radio', { name: new RegExp(`^${year}`) }));
+    const { x, y, width } = await first.boundingBox();
+    await page.mouse.move(x + 20, y + 20);
+    await page.mouse.down();
+    await page.mouse.move(x + width + 40, y + 20, { steps: 5 });
+    await expect(second).toBeChecked();
+    await page.mouse.move(x + 20, y + 20, { steps: 5 });
+    await page.mouse.up();
+    await atRest(page);
+    await expect(first).toBeChecked();
+  });
+
   test('the map drags, zooms by wheel, buttons and keys, and turns into a globe', async ({
     page,
     start,

@@ -54,7 +54,8 @@ function longitudeBand(points: Point[]): { middle: number; span: number } {
   return { middle: wrapLongitude(start + (360 - gap) / 2), span: 360 - gap };
 }
 
-type Camera = Point & { scale: number };
+/** `drop` moves the picture down from the middle of its room, in pixels. */
+type Camera = Point & { scale: number; drop?: number };
 
 function frameFlat(points: Point[], room: Size, span: number, least: number): Camera {
   const band = longitudeBand(points);
@@ -81,11 +82,13 @@ function frameGlobe(points: Point[], room: Size, span: number, least: number): C
   const tilt = clamp(Math.min(reach * TILT, NEAR_THE_EDGE - reach), 0, Math.abs(facing[1]));
   const [lon, lat] = [facing[0], facing[1] - Math.sign(facing[1]) * tilt];
   const project = geoOrthographic().rotate([-lon, -lat]).scale(1).translate([0, 0]);
-  const fits = positions.map((position) => {
-    const [x, y] = project(position) ?? [0, 0];
-    return Math.min(room.width / 2 / Math.abs(x), room.height / 2 / Math.abs(y));
-  });
-  return { lat, lon, scale: Math.max(least, Math.min(Math.min(room.width, room.height) / span, ...fits)) };
+  const pixels = positions.map((position) => project(position) ?? [0, 0]);
+  const fits = pixels.map(([x, y]) => Math.min(room.width / 2 / Math.abs(x), room.height / 2 / Math.abs(y)));
+  const scale = Math.max(least, Math.min(Math.min(room.width, room.height) / span, ...fits));
+  // The tilt leaves the points to one side. A globe that is taller than its room slides to bring them to the middle.
+  const heights = pixels.map(([, y]) => y * scale);
+  const spare = Math.max(0, scale - room.height / 2);
+  return { lat, lon, scale, drop: clamp(-(Math.min(...heights) + Math.max(...heights)) / 2, -spare, spare) };
 }
 
 /** The part of a map that framed points may fill. Airport codes sit beside their dots, so it keeps clear of the edges. */
@@ -107,13 +110,13 @@ export function frame(
   leastScale = 0,
 ): View {
   const room = roomIn(size, inset);
-  const anchor: Pixel = [room.middle[0], room.middle[1] - (points.length > 1 ? 0 : CODE_ROOM)];
   const least = Math.max(leastScale, scaleLimits({ ...size, shape })[0]);
-  const camera = (shape === 'flat' ? frameFlat : frameGlobe)(
+  const { drop = 0, ...camera } = (shape === 'flat' ? frameFlat : frameGlobe)(
     points.length > 0 ? points : WHOLE_WORLD,
     room,
     spanKm / EARTH_RADIUS_KM,
     least,
   );
+  const anchor: Pixel = [room.middle[0], room.middle[1] + drop - (points.length > 1 ? 0 : CODE_ROOM)];
   return { ...size, ...camera, shape, anchor, framed: points[0] && { ...camera, subject: points[0] } };
 }

@@ -3,7 +3,7 @@ import type { LineString } from 'geojson';
 import { RADIANS } from '../geo/index.ts';
 import { boundsOf, groundScale, type View } from './view.ts';
 
-const GRID_FROM_SCALE = 40_000;
+const GRID_FROM_SCALE = 20_000;
 const SMALLEST_CELL_PX = 64;
 
 /** Meridians and parallels for a close view, where there may be no coast or border to show the map moving. */

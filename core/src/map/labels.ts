@@ -41,7 +41,7 @@ function startPlacing(
   dots: Dot[],
   pins: Box[],
 ): (kind: Label['kind'], text: string, at: Pixel, radius?: number) => Label | undefined {
-  const taken = [...pins];
+  const taken: Label[] = [];
   const discs = dots.map(({ at, radius }): Box => ({ at, width: radius * 2, height: radius * 2 }));
   const touches = (a: Box, b: Box, clear: number): boolean =>
     Math.abs(a.at[0] - b.at[0]) < (a.width + b.width) / 2 + clear &&
@@ -69,11 +69,12 @@ function startPlacing(
         ({ at }) =>
           at[0] > width / 2 && at[0] < view.width - width / 2 && at[1] > height / 2 && at[1] < view.height - height / 2,
       )
-      .filter((label) => !taken.some((other) => touches(label, other, clear)));
+      .filter(
+        (label) => !taken.some((other) => touches(label, other, clear)) && !pins.some((pin) => touches(label, pin, 0)),
+      );
     // Home is named even where that covers a neighbour's dot.
     const label =
-      free.find((spot) => !discs.some((disc) => touches(spot, disc, 0))) ??
-      (taken.length === pins.length ? free[0] : undefined);
+      free.find((spot) => !discs.some((disc) => touches(spot, disc, 0))) ?? (taken.length === 0 ? free[0] : undefined);
     if (label) taken.push(label);
     return label;
   };

@@ -18,10 +18,10 @@ export type MapColours = Record<
   string
 >;
 
-export type Paint = { fill?: string; stroke?: string; width?: number; opacity?: number; dashed?: boolean };
+type Paint = { fill?: string; stroke?: string; width?: number; opacity?: number; dashed?: boolean };
 export type Layer = Paint & { shapes: GeoPermissibleObjects[] };
-export type Disc = { at: Pixel; radius: number; fill: string; ring?: string };
-export type Writing = { at: Pixel; text: string; font: 'mono' | 500 | 600; colour: string; halo?: string };
+type Disc = { at: Pixel; radius: number; fill: string; ring?: string };
+type Writing = { at: Pixel; text: string; font: 'mono' | 500 | 600; colour: string; halo?: string };
 export type Scene = {
   projection: GeoProjection;
   background?: string;
@@ -32,7 +32,7 @@ export type Scene = {
   writings: Writing[];
 };
 
-export type SceneOptions = {
+type SceneOptions = {
   selection?: Selection;
   detail?: Detail;
   /** Leaves out the names of towns and countries. */

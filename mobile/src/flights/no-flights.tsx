@@ -7,6 +7,15 @@ import { useIsFirstPullPending } from '@/data/syncing';
 
 import { addFlight } from './actions';
 
+export function WaysToStart(): ReactNode {
+  return (
+    <>
+      <Button label="Add flight" onPress={addFlight} />
+      <Button kind="text" label="Import from another app" onPress={() => router.push('/import')} />
+    </>
+  );
+}
+
 /** The first thing that a new traveller sees, on the Map and on the Timeline. */
 export function NoFlights(): ReactNode {
   if (useIsFirstPullPending())
@@ -27,8 +36,7 @@ export function NoFlights(): ReactNode {
         ['cloud-off', 'Add more in the air. It all works offline.'],
       ]}
     >
-      <Button label="Add flight" onPress={addFlight} />
-      <Button kind="text" label="Import from another app" onPress={() => router.push('/import')} />
+      <WaysToStart />
     </EmptyState>
   );
 }

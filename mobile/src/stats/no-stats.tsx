@@ -1,13 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import { useLog } from '@/data/log';
 import { useIsFirstPullPending } from '@/data/syncing';
-import { addFlight } from '@/flights/actions';
-import { NoFlights } from '@/flights/no-flights';
+import { NoFlights, WaysToStart } from '@/flights/no-flights';
 
 export function NoStats({ header }: { header: ReactNode }): ReactNode {
   const { upcoming } = useLog();
@@ -26,8 +23,7 @@ export function NoStats({ header }: { header: ReactNode }): ReactNode {
           ]}
           footnote={upcoming.length > 0 ? 'Upcoming flights count from the day you fly them.' : undefined}
         >
-          <Button label="Add flight" onPress={addFlight} />
-          <Button kind="text" label="Import from another app" onPress={() => router.push('/import')} />
+          <WaysToStart />
         </EmptyState>
       )}
     </Screen>

@@ -1,15 +1,20 @@
 import type { Leg } from '@godwit/core/flights';
 import { formatDate, formatDistance, formatDuration, joinDetails } from '@godwit/core/format';
+import { isOnMap, mapOf } from '@godwit/core/map';
+import { focusOfArc } from '@godwit/core/map/flight';
 import { recordsOf } from '@godwit/core/stats';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { mapColoursOf } from '@/components/map/map-colours';
+import { MapPicture } from '@/components/map/map-picture';
+import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useUnits } from '@/data/units';
 import { openFlight } from '@/flights/actions';
 import { useIsAtLeast } from '@/theme/layout';
-import { themedStyles } from '@/theme/theme';
+import { themedStyles, useColours } from '@/theme/theme';
 import { CORNERS } from '@/theme/tokens';
 
 import { RANKING_TILE } from './ranking-card';
@@ -17,6 +22,7 @@ import { CARD_GAP, CARD_PADDING } from './stat-card';
 
 function RecordCard({ title, leg, large }: { title: string; leg: Leg; large: boolean }): ReactNode {
   const styles = useStyles();
+  const colours = mapColoursOf(useColours());
   const { flight, from, to } = leg;
   const distance = formatDistance(flight.distanceKm, useUnits());
   const cities = `${from.city} to ${to.city}`;
@@ -28,17 +34,24 @@ function RecordCard({ title, leg, large }: { title: string; leg: Leg; large: boo
       style={styles.card}
       activeStyle={styles.active}
     >
-      <Text size="detail" colour="secondary">
-        {title}
-      </Text>
-      <Text size={large ? 'heading' : 'body'} weight="mono">{`${from.code} – ${to.code}`}</Text>
-      <Text size="label">{joinDetails(large && cities, distance)}</Text>
-      <Text size="detail" colour="secondary">
-        {joinDetails(
-          formatDate(flight.date, flight.datePrecision),
-          large && flight.durationMin !== null && formatDuration(flight.durationMin),
-        )}
-      </Text>
+      <Column grow gap={2} style={styles.words}>
+        <Text size="detail" colour="secondary">
+          {title}
+        </Text>
+        <Text size={large ? 'title' : 'body'} weight="mono">{`${from.code} – ${to.code}`}</Text>
+        {large && <Text size="label">{cities}</Text>}
+        <Text size="label">
+          {joinDetails(distance, large && flight.durationMin !== null && formatDuration(flight.durationMin))}
+        </Text>
+        <Text size="detail" colour="secondary">
+          {formatDate(flight.date, flight.datePrecision)}
+        </Text>
+      </Column>
+      {large && isOnMap(leg) && (
+        <View style={styles.map}>
+          <MapPicture model={mapOf({ flown: [leg], upcoming: [] })} focus={focusOfArc(leg)} colours={colours} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -63,12 +76,12 @@ const useStyles = themedStyles((colours) => ({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 136,
-    justifyContent: 'center',
-    gap: 2,
-    padding: CARD_PADDING,
+    flexDirection: 'row',
     borderRadius: CORNERS.card,
     backgroundColor: colours.card,
     boxShadow: colours.cardShadow,
   },
+  words: { justifyContent: 'center', padding: CARD_PADDING },
+  map: { width: '36%', maxWidth: 240, margin: 6, marginLeft: 0, borderRadius: 8, overflow: 'hidden' },
   active: { backgroundColor: colours.quiet },
 }));

@@ -110,7 +110,10 @@ export function DrawnMap({
           <Animated.View style={[styles.held, heldStyle]}>
             <Svg {...size}>
               <SceneSvg
-                scene={sceneOf({ ...model, pins: shownPins }, view, mapColoursOf(palette), { selection, detail })}
+                scene={sceneOf({ ...model, pins: shownPins ?? model.pins }, view, mapColoursOf(palette), {
+                  selection,
+                  detail,
+                })}
                 size={size}
               />
             </Svg>

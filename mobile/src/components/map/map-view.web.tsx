@@ -56,7 +56,11 @@ function CanvasMap({
 
   const draw = useEffectEvent((view: View, draft: boolean) => {
     if (!canvas.current) return;
-    const scene = sceneOf({ ...model, pins: shownPins }, view, mapColoursOf(palette), { selection, detail, draft });
+    const scene = sceneOf({ ...model, pins: shownPins ?? model.pins }, view, mapColoursOf(palette), {
+      selection,
+      detail,
+      draft,
+    });
     paintScene(canvas.current, scene, view, draft ? 1 : Math.min(MAX_DENSITY, window.devicePixelRatio));
     const locate = locator(view);
     shownPins?.forEach((pin, index) => {

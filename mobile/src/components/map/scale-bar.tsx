@@ -35,6 +35,14 @@ export function ScaleBar({ view, inset, cities }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colours) => ({
-  place: { position: 'absolute', left: 24, pointerEvents: 'none' },
+  place: {
+    position: 'absolute',
+    left: 12,
+    padding: 6,
+    paddingTop: 3,
+    borderRadius: 8,
+    backgroundColor: `${colours.card}D9`,
+    pointerEvents: 'none',
+  },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colours.text },
 }));

@@ -11,6 +11,7 @@ import { MapView } from '../map/map-view';
 import { CentrePin } from './centre-pin';
 
 const SPAN_KM = 120;
+const PIN_SIZE = 28;
 
 /** The rounded box of a map that sits among other things. */
 export function MapBox({ height = 160, children }: { height?: number; children: ReactNode }): ReactNode {
@@ -25,11 +26,11 @@ export function MiniMap({ point: { lat, lon }, height }: { point: Point; height?
       <MapView
         still
         label={`A pin at ${where}`}
-        model={EMPTY_MAP}
+        model={{ ...EMPTY_MAP, pins: [{ lat, lon, size: PIN_SIZE }] }}
         focus={{ points: [{ lat, lon }], spanKm: SPAN_KM }}
         focusKey={where}
       />
-      <CentrePin size={28} />
+      <CentrePin size={PIN_SIZE} />
     </MapBox>
   );
 }

@@ -2,7 +2,7 @@ import type { Point } from '@godwit/core/geo';
 import { clamp, EMPTY_MAP } from '@godwit/core/map';
 import { formatPoint, type NamedPoint, nameOfPoint } from '@godwit/core/trips';
 import { type ReactNode, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../button';
 import { Chip, ChipStrip } from '../chips';
@@ -19,6 +19,7 @@ import { PlaceSearch } from './place-search';
 import { useCities } from './use-cities';
 
 const SPAN_KM = 30;
+const PIN_SIZE = 40;
 /** The height of all that the sheet holds besides the map. */
 const CONTROLS_HEIGHT = 440;
 
@@ -53,7 +54,7 @@ function PinPicker({ start, places = [], onDrop }: Props): ReactNode {
 
   // It takes a browser's first focus itself. In the search box, that would raise a keyboard over the map.
   return (
-    <Column gap={12} tabIndex={-1} style={{ outlineWidth: 0 }}>
+    <Column gap={12} tabIndex={-1} style={styles.picker}>
       <PlaceSearch label="Find a place" placeholder="City or airport" value={typed} onChange={setTyped} onPick={goTo} />
       {places.length > 1 && (
         <ChipStrip label="Places on this trip">
@@ -66,16 +67,16 @@ function PinPicker({ start, places = [], onDrop }: Props): ReactNode {
         <MapView
           ref={map}
           label="Map. Move it until the pin is in the right place"
-          model={EMPTY_MAP}
+          model={{ ...EMPTY_MAP, pins: point && [{ ...point, size: PIN_SIZE }] }}
           focus={{ points: point ? [point] : [], spanKm: SPAN_KM }}
           focusKey={[jumps, width, height].join()}
           onMoved={setPoint}
         />
-        <CentrePin size={40} />
+        <CentrePin size={PIN_SIZE} />
         <ZoomButtons style={MAP_CORNER} onZoom={(ratio) => map.current?.zoomBy(ratio)} />
       </MapBox>
-      <Row gap={12}>
-        <Column grow aria-live="polite">
+      <Row wrap gap={12}>
+        <Column style={styles.where} aria-live="polite">
           <Text size="label" weight={600} numberOfLines={1}>
             {point ? (nameOfPoint(cities, point) ?? 'This spot') : 'No place yet'}
           </Text>
@@ -83,7 +84,7 @@ function PinPicker({ start, places = [], onDrop }: Props): ReactNode {
             {point ? formatPoint(point) : 'Move the map under the pin.'}
           </Text>
         </Column>
-        <Button label="Drop pin" disabled={!point} onPress={() => point && drop(point)} />
+        <Button label="Drop pin" disabled={!point} style={styles.drop} onPress={() => point && drop(point)} />
       </Row>
     </Column>
   );
@@ -93,3 +94,10 @@ function PinPicker({ start, places = [], onDrop }: Props): ReactNode {
 export function askForPin({ title, ...picker }: Props & { title: string }): void {
   showSheet({ title, content: <PinPicker {...picker} /> });
 }
+
+const styles = StyleSheet.create({
+  picker: { outlineWidth: 0 },
+  // Where the coordinates and the button don't fit on one line, the button goes beneath and fills its own.
+  where: { flexGrow: 100, flexShrink: 1, flexBasis: 176 },
+  drop: { flexGrow: 1 },
+});

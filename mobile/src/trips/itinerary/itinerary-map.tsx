@@ -60,7 +60,7 @@ export function ItineraryMap({ itinerary }: { itinerary: Itinerary }): ReactNode
   const isChosen = ({ id }: { id: string }): boolean => id === selection?.id;
   const stay = itinerary.stays.find((other) => isChosen(other) || other.attractions.some(isChosen));
   const attraction = stay?.attractions.find(isChosen);
-  const hint = itinerary.stays.length > 0 ? 'Choose a stop to see what’s planned there.' : 'Your stops will show here.';
+  const hint = itinerary.stays.length > 0 ? 'Choose a stop to see its plans.' : 'Your stops will show here.';
   const detail = attraction
     ? joinDetails(attraction.day && formatDateAs(attraction.day, 'EEE d MMM'), attraction.placeId ?? stay?.city)
     : stay && (describeStay(stay) || `Stop ${stay.number}`);
