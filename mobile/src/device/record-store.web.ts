@@ -5,6 +5,7 @@ import { deleteDB, openDB } from 'idb';
 import type { RecordStore } from './record-store.types';
 
 const VERSION = 1;
+const WRITES_AT_ONCE = 500;
 const TABLES = ['rows', 'queue', 'progress'] as const;
 
 type Tables = {
@@ -43,13 +44,17 @@ export async function openRecordStore(userId: string): Promise<RecordStore> {
       const { rows = [], queued = [], dequeued = [], progress } = batch;
       const tx = db.transaction(TABLES, 'readwrite', { durability: 'strict' });
       const [rowTable, queueTable] = [tx.objectStore('rows'), tx.objectStore('queue')];
-      await Promise.all([
-        ...dequeued.map((key) => queueTable.delete(key)),
-        ...queued.map((entry) => queueTable.put(entry, entry.key)),
-        ...rows.map((row) => rowTable.put(row, nameOf(row))),
-        progress && tx.objectStore('progress').put(progress, 'pull'),
-        tx.done,
-      ]);
+      const writes = [
+        ...dequeued.map((key) => () => queueTable.delete(key)),
+        ...queued.map((entry) => () => queueTable.put(entry, entry.key)),
+        ...rows.map((row) => () => rowTable.put(row, nameOf(row))),
+        () => progress && tx.objectStore('progress').put(progress, 'pull'),
+      ];
+      // In slices, so that the screen can draw during a large import. It is still one transaction.
+      async function writeAll(): Promise<void> {
+        while (writes.length > 0) await Promise.all(writes.splice(0, WRITES_AT_ONCE).map((write) => write()));
+      }
+      await Promise.all([writeAll(), tx.done]);
       tabs.postMessage(batch);
     },
     exclusive: async (work) => navigator.locks.request(name, work),
