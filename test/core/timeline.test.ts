@@ -96,17 +96,17 @@ test.each([
 });
 
 test.each(['202', 'bus', 'eco'])('“%s” is too short to stand for a year or a class', (search) => {
-  expect(applyFilter(searched, { search }).legs).toEqual([]);
+  expect(applyFilter(searched, { search }, []).legs).toEqual([]);
 });
 
 test('a month and a country’s everyday name are found', () => {
   const log = logOf([flight('2024-05-01 JFK DXB'), flight('2024-01-01 JFK LAX', { datePrecision: 'year' })], TODAY);
-  const count = (search) => applyFilter(log, { search }).legs.length;
+  const count = (search) => applyFilter(log, { search }, []).legs.length;
   expect(['USA', 'uae', 'may 2024', 'january'].map(count)).toEqual([2, 1, 1, 0]);
 });
 
 test('filters narrow each other', () => {
-  const count = (filter) => applyFilter(searched, filter).legs.length;
+  const count = (filter) => applyFilter(searched, filter, []).legs.length;
   expect(
     [{}, { year: '2024' }, { airline: 'British Airways' }, { cabin: 'business', year: '2024' }].map(count),
   ).toEqual([2, 1, 1, 0]);

@@ -9,7 +9,7 @@ export function isFiltering(filter: FlightFilter): boolean {
   return Object.values(filter).some((value) => value?.trim());
 }
 
-export function applyFilter(log: Log, filter: FlightFilter, trips: readonly Trip[] = []): Log {
+export function applyFilter(log: Log, filter: FlightFilter, trips: readonly Trip[]): Log {
   if (!isFiltering(filter)) return log;
   const { search, year, airline, cabin, trip } = filter;
   const matches = flightMatcher(search ?? '', trips);

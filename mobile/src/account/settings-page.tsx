@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { goBack, InnerHeader, PageHeader } from '@/components/header';
+import { InnerHeader, PageHeader } from '@/components/header';
+import { goBack } from '@/components/navigation';
 import { Screen } from '@/components/screen';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';

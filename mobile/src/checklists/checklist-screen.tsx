@@ -6,10 +6,11 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { Chip } from '@/components/chips';
-import { goBack, InnerHeader } from '@/components/header';
+import { InnerHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { showMenu } from '@/components/menu';
 import { MissingScreen } from '@/components/missing-screen';
+import { goBack } from '@/components/navigation';
 import { Notice } from '@/components/notice';
 import { ProgressBar } from '@/components/progress-bar';
 import { askToConfirm } from '@/components/questions';

@@ -4,10 +4,11 @@ import { oneAtATime } from '@godwit/core/sync';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { goBack, InnerHeader } from '@/components/header';
+import { InnerHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { showMenu } from '@/components/menu';
 import { MissingScreen } from '@/components/missing-screen';
+import { goBack } from '@/components/navigation';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';

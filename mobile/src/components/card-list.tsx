@@ -13,17 +13,18 @@ export const NOT_ANCHORED = { disabled: true };
 type Props<T> = {
   rows: readonly T[];
   keyOf: (row: T) => string;
-  renderRow: (row: T, index: number) => ReactNode;
+  renderRow: (row: T) => ReactNode;
   width?: Width;
   /** The room above the card. */
   top?: number;
   refresh?: Refresh;
+  above?: ReactElement;
   /** Shown under the card. */
   children?: ReactElement | false;
 };
 
 /** Any number of rows on one card. It scrolls by itself, and draws only the rows in sight. */
-export function CardList<T>({ rows, keyOf, renderRow, width, top = 8, refresh, children }: Props<T>): ReactNode {
+export function CardList<T>({ rows, keyOf, renderRow, width, top = 8, refresh, above, children }: Props<T>): ReactNode {
   const column = columnStyle(width);
   return (
     <FlashList
@@ -32,10 +33,11 @@ export function CardList<T>({ rows, keyOf, renderRow, width, top = 8, refresh, c
       renderItem={({ item, index }) => (
         <View style={column}>
           <CardSlice opens={index === 0} closes={index === rows.length - 1}>
-            {renderRow(item, index)}
+            {renderRow(item)}
           </CardSlice>
         </View>
       )}
+      ListHeaderComponent={above ? <View style={column}>{above}</View> : null}
       ListFooterComponent={children ? <View style={column}>{children}</View> : null}
       maintainVisibleContentPosition={NOT_ANCHORED}
       contentContainerStyle={{ paddingTop: top, paddingBottom: LIST_FOOT }}

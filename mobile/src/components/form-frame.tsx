@@ -9,7 +9,8 @@ import { CORNERS, WIDTHS } from '@/theme/tokens';
 
 import { Backdrop } from './backdrop';
 import { Button } from './button';
-import { goBack, InnerHeader } from './header';
+import { InnerHeader } from './header';
+import { goBack } from './navigation';
 import { Notice } from './notice';
 import { Overlay } from './overlay';
 import { Scroller } from './scroller';

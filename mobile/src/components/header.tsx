@@ -1,18 +1,12 @@
-import { type Href, router } from 'expo-router';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { TOUCH_SIZE } from '@/theme/tokens';
 
 import { IconButton } from './icon-button';
+import { goBack } from './navigation';
 import { Column, Row } from './stack';
 import { Text } from './text';
-
-/** A page opened by its address has nothing behind it, and goes to `home` instead. */
-export function goBack(home: Href = '/'): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(home);
-}
 
 type Props = { title: string; /** Round actions, shown at the right. */ children?: ReactNode };
 

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSlice } from '@/components/card';
+import { NOT_ANCHORED } from '@/components/card-list';
 import { columnStyle } from '@/components/screen';
 import { GroupLabel, Text } from '@/components/text';
 import { usePullToRefresh } from '@/data/syncing';
@@ -40,7 +41,7 @@ export function DocumentList({ documents, none }: { documents: TravelDocument[];
       data={lines}
       renderItem={renderLine}
       keyExtractor={({ document }) => document.id}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NOT_ANCHORED}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       ListEmptyComponent={

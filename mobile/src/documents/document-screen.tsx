@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
-import { goBack, InnerHeader } from '@/components/header';
+import { InnerHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
+import { goBack } from '@/components/navigation';
 import { columnStyle, Screen } from '@/components/screen';
 import { Scroller } from '@/components/scroller';
 import { Column, Row } from '@/components/stack';

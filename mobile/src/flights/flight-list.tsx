@@ -1,21 +1,45 @@
 import type { Leg } from '@godwit/core/flights';
+import { mapOfLegs } from '@godwit/core/map';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CardList } from '@/components/card-list';
 import { InnerHeader } from '@/components/header';
+import { FlightMap } from '@/components/map/flight-map';
+import { mapColoursOf } from '@/components/map/map-colours';
+import { MapPicture } from '@/components/map/map-picture';
 import { Screen } from '@/components/screen';
 import { useToday } from '@/data/today';
+import { useColours } from '@/theme/theme';
+import { CORNERS } from '@/theme/tokens';
 
 import { FlightRow } from './flight-row';
 
-type Props = { title: string; subtitle: string; /** Oldest first, as in the log. */ legs: readonly Leg[] };
+type Props = {
+  title: string;
+  subtitle: string;
+  /** Oldest first, as in the log. There is at least one. */
+  legs: readonly Leg[];
+};
 
-/** A whole screen of flights, the latest first. */
+/** A whole screen of flights, the latest first, under a map of them. */
 export function FlightList({ title, subtitle, legs }: Props): ReactNode {
   const today = useToday();
+  const colours = mapColoursOf(useColours());
+  const [first] = legs;
+  const map = (
+    <View style={styles.map}>
+      {legs.every(({ route }) => route === first.route) ? (
+        <FlightMap leg={first} upcoming={first.flight.date > today} inset={{}} />
+      ) : (
+        <MapPicture model={mapOfLegs(legs, today)} colours={colours} />
+      )}
+    </View>
+  );
   return (
     <Screen scroll={false} header={<InnerHeader title={title} subtitle={subtitle} />}>
       <CardList
+        above={map}
         rows={[...legs].reverse()}
         keyOf={({ flight }) => flight.id}
         renderRow={(leg) => <FlightRow leg={leg} today={today} />}
@@ -23,3 +47,7 @@ export function FlightList({ title, subtitle, legs }: Props): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  map: { aspectRatio: 2, marginBottom: 12, borderRadius: CORNERS.card, overflow: 'hidden' },
+});

@@ -2,8 +2,8 @@ import { legOf } from '@godwit/core/flights';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { goBack } from '@/components/header';
 import { MissingScreen } from '@/components/missing-screen';
+import { goBack } from '@/components/navigation';
 import { useOpenRecord } from '@/data/records';
 
 import { FlightDetails } from './flight-details';

@@ -5,7 +5,7 @@ import { mapOfItinerary } from '@godwit/core/trips';
 import { useLocalSearchParams } from 'expo-router';
 
 import { useLog } from '@/data/log';
-import { useRecord } from '@/data/records';
+import { useRecords } from '@/data/records';
 import { useIsAtLeast } from '@/theme/layout';
 import { useItinerary } from '@/trips/itinerary/use-itinerary';
 
@@ -32,13 +32,21 @@ export function useShownFlights(): ShownFlights {
   const wide = useIsAtLeast('tablet');
   const flat = useShape() === 'flat';
   const { search, year, airline, cabin, trip: tripId } = useLocalSearchParams<FlightFilter>();
-  const trip = useRecord('trips', tripId)?.id;
+  const trips = useRecords('trips');
+  const trip = trips.find(({ id }) => id === tripId)?.id;
   const itinerary = useItinerary(trip ?? '');
 
   const filter = { search, year, airline, cabin, trip };
-  const shown = applyFilter(log, filter);
+  const shown = applyFilter(log, filter, trips);
   // A trip with no flights shows its stops.
   const model = shown.legs.length > 0 ? mapOf(shown) : mapOfItinerary(itinerary);
   const opening = focusOf(model, isFiltering(filter) ? 1 : wide && flat ? WIDE_FLAT_SHARE : USUAL_SHARE);
-  return { log, filter, shown, everyYear: applyFilter(log, { search, airline, cabin, trip }).flown, model, opening };
+  return {
+    log,
+    filter,
+    shown,
+    everyYear: applyFilter(log, { search, airline, cabin, trip }, trips).flown,
+    model,
+    opening,
+  };
 }

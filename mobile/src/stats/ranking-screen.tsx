@@ -1,15 +1,13 @@
 import { formatNumber, joinDetails } from '@godwit/core/format';
 import { groupsOf } from '@godwit/core/stats';
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { CardSlice } from '@/components/card';
-import { goBack, InnerHeader } from '@/components/header';
+import { CardList } from '@/components/card-list';
+import { InnerHeader } from '@/components/header';
 import { MissingScreen } from '@/components/missing-screen';
-import { columnStyle, Screen } from '@/components/screen';
-import { LIST_FOOT } from '@/theme/tokens';
+import { goBack } from '@/components/navigation';
+import { Screen } from '@/components/screen';
 
 import { type Ranked, RankingRow, RANKINGS } from './ranking-row';
 import { useScope } from './scope';
@@ -32,20 +30,11 @@ export function RankingScreen(): ReactNode {
       scroll={false}
       header={<InnerHeader title={`Your ${things}`} subtitle={subtitle} onBack={() => goBack('/stats')} />}
     >
-      <FlashList
-        data={groups}
-        keyExtractor={({ key }) => key}
-        contentContainerStyle={styles.rows}
-        renderItem={({ item, index }) => (
-          <View style={columnStyle()}>
-            <CardSlice opens={index === 0} closes={index === groups.length - 1}>
-              <RankingRow facet={facet} group={item} most={groups[0].count} scope={scope} />
-            </CardSlice>
-          </View>
-        )}
+      <CardList
+        rows={groups}
+        keyOf={({ key }) => key}
+        renderRow={(group) => <RankingRow facet={facet} group={group} most={groups[0].count} scope={scope} />}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ rows: { paddingTop: 8, paddingBottom: LIST_FOOT } });

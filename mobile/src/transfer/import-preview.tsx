@@ -7,8 +7,10 @@ import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '@/components/action-bar';
 import { Button } from '@/components/button';
-import { goBack, InnerHeader } from '@/components/header';
+import { NOT_ANCHORED } from '@/components/card-list';
+import { InnerHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
+import { goBack } from '@/components/navigation';
 import { columnStyle, Screen } from '@/components/screen';
 import { Column } from '@/components/stack';
 import { useAction } from '@/components/use-action';
@@ -87,7 +89,7 @@ export function ImportPreview({ reading, progress, onAnswer, onChoose }: Props):
         data={isOpen ? [] : reviewItemsOf(reading, plan, wanted)}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={NOT_ANCHORED}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Column gap={16} style={columnStyle()}>

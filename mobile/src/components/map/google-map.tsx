@@ -1,6 +1,7 @@
 import {
   centreOf,
   frame,
+  leastTiledScale,
   locator,
   NATIVE_BUDGET,
   pick,
@@ -57,8 +58,7 @@ export function GoogleMap({
   const palette = useColours();
   const map = useRef<NativeMap>(null);
   const [ready, setReady] = useState(false);
-  // Google's world always fills the view's height, which sets how far out it can zoom.
-  const leastScale = Math.max(size.height, 1024) / (2 * Math.PI);
+  const leastScale = leastTiledScale(size);
   const [first] = useState(() => frame(focus, size, 'flat', inset, leastScale));
   const [view, setView] = useState(first);
   const shownPins = pins?.(view).slice(0, NATIVE_BUDGET.pins);

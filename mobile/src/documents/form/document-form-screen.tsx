@@ -5,8 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Form } from '@/components/form';
-import { goBack } from '@/components/header';
 import { MissingScreen } from '@/components/missing-screen';
+import { goBack } from '@/components/navigation';
 import { showToast } from '@/components/toast';
 import { useField } from '@/components/use-field';
 import { useData } from '@/data/context';

@@ -4,7 +4,8 @@ import { AppState } from 'react-native';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { goBack, InnerHeader } from '@/components/header';
+import { InnerHeader } from '@/components/header';
+import { goBack } from '@/components/navigation';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { useAction } from '@/components/use-action';

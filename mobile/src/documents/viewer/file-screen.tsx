@@ -1,7 +1,8 @@
 import type { TravelDocument } from '@godwit/core/records';
 import type { ReactNode } from 'react';
 
-import { goBack, InnerHeader } from '@/components/header';
+import { InnerHeader } from '@/components/header';
+import { goBack } from '@/components/navigation';
 import { Screen } from '@/components/screen';
 
 import { OpenDocument } from '../open-document';

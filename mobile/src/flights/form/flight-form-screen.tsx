@@ -7,9 +7,9 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Form } from '@/components/form';
-import { goBack } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { MissingScreen } from '@/components/missing-screen';
+import { goBack } from '@/components/navigation';
 import { Notice } from '@/components/notice';
 import { useData } from '@/data/context';
 import { useLogAsOpened } from '@/data/log';

@@ -5,10 +5,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack, InnerHeader } from '@/components/header';
+import { InnerHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { Sized } from '@/components/map/sized';
 import { MissingScreen } from '@/components/missing-screen';
+import { goBack } from '@/components/navigation';
 import { Stage } from '@/components/stage/stage';
 import { useData } from '@/data/context';
 import { useOpenRecord, useRecord } from '@/data/records';

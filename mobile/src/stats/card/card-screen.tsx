@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import { ActionBar } from '@/components/action-bar';
 import { Button } from '@/components/button';
-import { goBack, InnerHeader } from '@/components/header';
+import { InnerHeader } from '@/components/header';
 import { useDetail } from '@/components/map/use-detail';
+import { goBack } from '@/components/navigation';
 import { Screen } from '@/components/screen';
 import { shareFile } from '@/components/share-file';
 import { useAction } from '@/components/use-action';

@@ -1,3 +1,4 @@
+import { fromBase64 } from '@godwit/core/files';
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
 import { Path, Svg, Text } from 'react-native-svg';
 
@@ -14,7 +15,7 @@ const FILE_SIZE =
 async function pngOf(svg: Svg | null): Promise<Uint8Array<ArrayBuffer>> {
   const base64 = svg && (await new Promise<string | undefined>((resolve) => svg.toDataURL(resolve, FILE_SIZE)));
   if (!base64) throw new Error('The picture hasn’t been drawn.');
-  return Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
+  return fromBase64(base64);
 }
 
 export function Picture({ artwork: { scene, shapes, letterings }, ref }: PictureProps): ReactNode {

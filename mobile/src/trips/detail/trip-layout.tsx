@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack, InnerHeader } from '@/components/header';
+import { InnerHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { MissingScreen } from '@/components/missing-screen';
+import { goBack } from '@/components/navigation';
 import { columnStyle } from '@/components/screen';
 import { useOpenRecord } from '@/data/records';
 import { useIsAtLeast } from '@/theme/layout';

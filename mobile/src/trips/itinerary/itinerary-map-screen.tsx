@@ -3,8 +3,9 @@ import { daysOf, itineraryOn } from '@godwit/core/trips';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { goBack, InnerHeader } from '@/components/header';
+import { InnerHeader } from '@/components/header';
 import { MissingScreen } from '@/components/missing-screen';
+import { goBack } from '@/components/navigation';
 import { Screen } from '@/components/screen';
 import { useRecord } from '@/data/records';
 import { useToday } from '@/data/today';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { CardList } from '@/components/card-list';
-import { goBack, InnerHeader } from '@/components/header';
+import { InnerHeader } from '@/components/header';
+import { goBack } from '@/components/navigation';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useLog } from '@/data/log';
