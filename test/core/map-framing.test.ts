@@ -100,6 +100,15 @@ test('a close view of open country has a grid, and a scale in parts of a kilomet
   expect(scaleBarOf(over(1), 'km').label).toBe('0.2 km');
 });
 
+test('Manhattan’s streets are not drawn in the sea', async () => {
+  const colours = { land: 'land', sea: 'sea' };
+  const detail = await loadDetail(2);
+  const over = (spanKm) =>
+    sceneOf(EMPTY_MAP, frame({ points: [{ lat: 40.748, lon: -74.005 }], spanKm }, PHONE, 'flat'), colours, { detail });
+  expect([over(100).background, over(10).background]).toEqual(['sea', 'land']);
+  expect(over(10).layers.filter(({ fill }) => fill)).toEqual([]);
+});
+
 test('the town under a pin is named beneath it', async () => {
   const kyoto = { lat: 35.021, lon: 135.754 };
   const view = frame({ points: [kyoto], spanKm: 30 }, PHONE, 'flat');

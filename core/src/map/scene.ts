@@ -6,11 +6,13 @@ import { gridOf } from './grid.ts';
 import { type Label, layOut } from './labels.ts';
 import { arcOpacity, isLit, isOnMap, type MapModel, type Selection } from './model.ts';
 import { coarseLand, type Detail, detailLevelOf, landInSight } from './outlines.ts';
-import { type Pixel, projectionOf, type View } from './view.ts';
+import { groundScale, type Pixel, projectionOf, type View } from './view.ts';
 
 const DRAFT_ROUTES = 200;
 const DRAFT_AIRPORTS = 100;
 const DRAFT_SMALLEST_LAND_PX = 6;
+// Ten pixels to a kilometre. The coasts are out by a few kilometres, so any closer they would put streets in the sea.
+const COASTLESS_FROM_SCALE = 64_000;
 export const LIT_WIDTH = 3;
 
 export type MapColours = Record<
@@ -41,12 +43,16 @@ type SceneOptions = {
   draft?: boolean;
 };
 
+const isCoastless = (view: View): boolean => groundScale(view) >= COASTLESS_FROM_SCALE;
+
 function groundLayers(
   { countries }: MapModel,
   view: View,
   colours: MapColours,
   { detail, draft }: SceneOptions,
 ): Layer[] {
+  const grid = { stroke: colours.border, width: 0.5, shapes: gridOf(view) };
+  if (isCoastless(view)) return [grid];
   const inSight = landInSight(detail && !(draft && detailLevelOf(view) < 2) ? detail.land : coarseLand(), view);
   const land = draft ? inSight.filter(({ reach }) => reach * view.scale > DRAFT_SMALLEST_LAND_PX) : inSight;
   const edge = draft ? {} : { stroke: colours.border, width: detail ? 0.8 : 0.5 };
@@ -56,7 +62,7 @@ function groundLayers(
     { ...edge, fill: colours.sea, shapes: view.shape === 'globe' ? [{ type: 'Sphere' }] : [] },
     { ...edge, fill: colours.land, shapes: where(false) },
     { ...edge, fill: colours.visited, shapes: where(true) },
-    { stroke: colours.border, width: 0.5, shapes: gridOf(view) },
+    grid,
   ];
 }
 
@@ -135,7 +141,7 @@ export function sceneOf(model: MapModel, view: View, colours: MapColours, given:
 
   return {
     projection: projectionOf(view).precision(draft ? 1.5 : 0.3),
-    background: view.shape === 'globe' ? undefined : colours.sea,
+    background: isCoastless(view) ? colours.land : view.shape === 'globe' ? undefined : colours.sea,
     rim: view.shape === 'globe' ? { at: view.anchor, radius: view.scale, colour: colours.arc } : undefined,
     layers: [...groundLayers(model, view, colours, options), ...lineLayers(model, view, colours, options)].filter(
       ({ shapes }) => shapes.length > 0,

@@ -18,7 +18,7 @@ import { MapBox } from './mini-map';
 import { PlaceSearch } from './place-search';
 import { useCities } from './use-cities';
 
-const SPAN_KM = 30;
+const SPAN_KM = 60;
 const PIN_SIZE = 40;
 /** The height of all that the sheet holds besides the map. */
 const CONTROLS_HEIGHT = 440;
