@@ -44,11 +44,6 @@ export function isOnMap({ from, to }: Leg): boolean {
   return !Number.isNaN(from.lat + to.lat);
 }
 
-export function mapOfLegs(legs: readonly Leg[], today: string): MapModel {
-  const isFlown = ({ flight }: Leg): boolean => flight.date <= today;
-  return mapOf({ flown: legs.filter(isFlown), upcoming: legs.filter((leg) => !isFlown(leg)) });
-}
-
 export function mapOf({ flown, upcoming }: Pick<Log, 'flown' | 'upcoming'>): MapModel {
   const byId = new Map<string, MapRoute>();
   const routeOf = ({ route: id, from, to }: Leg): MapRoute => {

@@ -1,6 +1,6 @@
 import type { Leg } from '../flights/index.ts';
 import type { Point } from '../geo/index.ts';
-import { EMPTY_MAP, type MapMarker, type MapModel, mapOfLegs } from '../map/index.ts';
+import { EMPTY_MAP, type MapMarker, type MapModel, mapOf } from '../map/index.ts';
 import type { Stop } from '../records/index.ts';
 import type { Itinerary } from './itinerary.ts';
 
@@ -25,7 +25,10 @@ export function mapOfItinerary({ stays }: Itinerary, closeUp?: string): MapModel
 
 /** A trip's routes or, while it has no flights, its stops. */
 export function mapOfBanner(legs: readonly Leg[], sortedStops: readonly Stop[], today: string): MapModel {
-  if (legs.length > 0) return mapOfLegs(legs, today);
+  if (legs.length > 0) {
+    const isFlown = ({ flight }: Leg): boolean => flight.date <= today;
+    return mapOf({ flown: legs.filter(isFlown), upcoming: legs.filter((leg) => !isFlown(leg)) });
+  }
   const markers = sortedStops.map(({ id, lat, lon, city }) => ({ id, lat, lon, name: city }));
   return { ...EMPTY_MAP, markers, trail: markers };
 }

@@ -1,19 +1,16 @@
 import type { Leg } from '@godwit/core/flights';
-import { mapOfLegs } from '@godwit/core/map';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardList } from '@/components/card-list';
 import { InnerHeader } from '@/components/header';
 import { FlightMap } from '@/components/map/flight-map';
-import { mapColoursOf } from '@/components/map/map-colours';
-import { MapPicture } from '@/components/map/map-picture';
 import { Screen } from '@/components/screen';
 import { useToday } from '@/data/today';
-import { useColours } from '@/theme/theme';
 import { CORNERS } from '@/theme/tokens';
 
 import { FlightRow } from './flight-row';
+import { RoutesMap } from './routes-map';
 
 type Props = {
   title: string;
@@ -25,14 +22,13 @@ type Props = {
 /** A whole screen of flights, the latest first, under a map of them. */
 export function FlightList({ title, subtitle, legs }: Props): ReactNode {
   const today = useToday();
-  const colours = mapColoursOf(useColours());
   const [first] = legs;
   const map = (
     <View style={styles.map}>
       {legs.every(({ route }) => route === first.route) ? (
         <FlightMap leg={first} upcoming={first.flight.date > today} inset={{}} />
       ) : (
-        <MapPicture model={mapOfLegs(legs, today)} colours={colours} />
+        <RoutesMap legs={legs} />
       )}
     </View>
   );

@@ -5,34 +5,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider } from '@/components/card';
 import { Figures } from '@/components/figures';
-import { MapView } from '@/components/map/map-view';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useUnits } from '@/data/units';
+import { RoutesMap } from '@/flights/routes-map';
 import { useIsAtLeast } from '@/theme/layout';
 import { CORNERS } from '@/theme/tokens';
 
 import { figuresOf } from './figures-of';
-import { routeMapOf } from './route-map';
 import type { Scope } from './scope';
 
-type Props = Pick<Scope, 'legs' | 'year'>;
-
-function RouteMap({ legs, year }: Props): ReactNode {
-  return (
-    <View style={styles.map}>
-      <MapView
-        still
-        label="These flights on a map"
-        {...routeMapOf(legs)}
-        focusKey={`${year} ${legs.length}`}
-        shape="flat"
-      />
-    </View>
-  );
-}
-
-export function TotalsCard({ legs, year }: Props): ReactNode {
+export function TotalsCard({ legs }: Pick<Scope, 'legs'>): ReactNode {
   const units = useUnits();
   const wide = useIsAtLeast('split');
   const totals = totalsOf(legs);
@@ -56,7 +39,11 @@ export function TotalsCard({ legs, year }: Props): ReactNode {
           </Text>
         )}
       </Column>
-      {wide && <RouteMap legs={legs} year={year} />}
+      {wide && (
+        <View style={styles.map}>
+          <RoutesMap legs={legs} />
+        </View>
+      )}
     </Card>
   );
 }

@@ -67,6 +67,7 @@ export function RangeFields({ range, onChange, log }: Props): ReactNode {
         <SideBySide least={200}>
           <DateField
             label="First day"
+            past
             optional
             value={range.start}
             near={range.end}
@@ -75,6 +76,7 @@ export function RangeFields({ range, onChange, log }: Props): ReactNode {
           />
           <DateField
             label="Last day"
+            past
             optional
             value={range.end}
             near={range.start}

@@ -15,11 +15,11 @@ import type { Units } from '@godwit/core/records';
 import { lapsOfTheEarth, totalsOf } from '@godwit/core/stats';
 import type { Ref } from 'react';
 
+import { routeMapOf } from '@/flights/routes-map';
 import mark from '@/theme/mark.json';
 import { type FONTS, PALETTES } from '@/theme/tokens';
 
 import { figuresOf } from '../figures-of';
-import { routeMapOf } from '../route-map';
 
 /** Four by five, which feeds show whole. The file has `CARD_DENSITY` pixels to each of these. */
 export const CARD_SIZE = { width: 540, height: 675 };
