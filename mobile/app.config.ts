@@ -24,7 +24,7 @@ const config: ExpoConfig = {
   name: 'Godwit',
   slug: 'godwit',
   scheme: 'godwit',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android', 'web'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',

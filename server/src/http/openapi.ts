@@ -17,7 +17,7 @@ export async function describeRoutes(app: FastifyInstance, { publicUrl }: Servic
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Godwit', version: '1.0.0' },
+      info: { title: 'Godwit', version: '1.1.0' },
       servers: [{ url: publicUrl }],
       components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
     },
