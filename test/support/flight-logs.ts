@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { readFlightLog } from '@godwit/core/import';
 import { airlineById, airportById } from '@godwit/core/reference';
 
-export const logPath = (name) => join(import.meta.dirname, '../fixtures/logs', name);
+const logPath = (name) => join(import.meta.dirname, '../fixtures/logs', name);
 export const logText = (name) => readFileSync(logPath(name), 'utf8');
 export const readText = (text, options) => readFlightLog(Buffer.from(text), options);
 export const readLog = (name, options) => readText(logText(name), options);

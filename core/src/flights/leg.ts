@@ -26,7 +26,7 @@ export function airlineNameOf({
   return airlineById(airlineId)?.name ?? airlineName;
 }
 
-export function routeBetween(a: number, b: number): string {
+function routeBetween(a: number, b: number): string {
   return a < b ? `${a}-${b}` : `${b}-${a}`;
 }
 
