@@ -38,6 +38,8 @@ test.each([
   ['sao paulo', 'GRU'],
   ['zurich', 'ZRH'],
   ['egll', 'LHR'],
+  ['st petersburg', 'LED'],
+  ['saint louis', 'STL'],
   ['tromso', 'TOS'],
   ['ohare', 'ORD'],
   ['heathrwo', 'LHR'],

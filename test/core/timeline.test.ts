@@ -87,6 +87,8 @@ test.each([
   'amazon',
   'london brazil',
   'uk',
+  'London to São Paulo',
+  'LHR → GRU',
   '2025',
   'business class',
   'busi',

@@ -16,13 +16,21 @@ type Options = {
   limit?: number;
 };
 
+// Places are spelt both ways, in the list and by people.
+const saintAsSt = (words: string): string => words.replace(/^saint /, 'st ');
+const withBothSaints = (key: string): string => (/ (st|saint) /.test(key) ? `${key} st saint` : key);
+
 let entries: Entry[] | undefined;
 
 /** Builds the search keys. A form calls this as it opens, so that the first key press doesn't wait. */
 export function prepareAirportSearch(): Entry[] {
   entries ??= allAirports().map((airport) => {
     const { city, iata, icao, name, keywords, country } = airport;
-    return { airport, city: fold(city), key: searchKey(city, iata, icao, name, keywords, countryName(country)) };
+    return {
+      airport,
+      city: saintAsSt(fold(city)),
+      key: withBothSaints(searchKey(city, iata, icao, name, keywords, countryName(country))),
+    };
   });
   return entries;
 }
@@ -30,6 +38,7 @@ export function prepareAirportSearch(): Entry[] {
 export function searchAirports(typed: string, { visits, limit = 6 }: Options = {}): Airport[] {
   const text = fold(typed);
   const code = text.toUpperCase();
+  const start = saintAsSt(text);
   const matches = matcher(text);
 
   const best = (relevance: (entry: Entry) => number): Airport[] => {
@@ -52,7 +61,7 @@ export function searchAirports(typed: string, { visits, limit = 6 }: Options = {
   const spelled = best(({ airport: { iata, icao, history }, city, key }) => {
     if (code === iata || code === icao) return EXACT_CODE;
     if (history?.metro === code || history?.aliases?.[code] !== undefined) return FORMER_OR_METRO_CODE;
-    if (city.startsWith(text)) return CITY_PREFIX;
+    if (city.startsWith(start)) return CITY_PREFIX;
     return matches(key) ? WORDS : 0;
   });
   if (spelled.length > 0) return spelled;

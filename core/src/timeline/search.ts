@@ -52,7 +52,8 @@ export function prepareSearch({ legs }: Log): void {
 
 /** A test of whether every typed word says something about a flight or its trip. */
 export function flightMatcher(typed: string, trips: readonly Trip[]): (leg: Leg) => boolean {
-  const words = wordsOf(typed).map((word) => {
+  // As a row spells its route: "London to Tokyo", or "LHR → HND".
+  const words = wordsOf(typed.replace(/\sto(?=\s|$)|[→⇄]/gi, ' ')).map((word) => {
     const start = ` ${word}`;
     const named = trips.filter((trip) => keyOf(trip, () => [trip.name]).includes(start));
     return {
