@@ -41,6 +41,10 @@ const list = openLiveList(`${location.pathname}/items`, {
   refused(change, message) {
     refusal.textContent = `That change was put back. ${message}`;
     if (change.method === 'POST' && !field.value) field.value = change.text;
+    const words = document.getElementById(change.id);
+    if (change.method !== 'PATCH' || !change.text || !words) return;
+    words.focus();
+    words.textContent = change.text;
   },
   revoked() {
     document.title = 'Godwit';

@@ -28,7 +28,9 @@ function createRow(first: SharedItem, { make, remove }: RowActions): Row {
   let [latest, shown] = [first, ''];
 
   box.addEventListener('change', () => make({ id, method: 'PATCH', checked: box.checked }));
-  bin.addEventListener('click', () => remove(latest));
+  // The second half of a double tap lands on the row that has moved up.
+  bin.addEventListener('click', ({ detail }) => detail !== 2 && remove(latest));
+  words.id = id;
   words.addEventListener('keydown', (event) => {
     if (event.isComposing || (event.key !== 'Enter' && event.key !== 'Escape')) return;
     event.preventDefault();
