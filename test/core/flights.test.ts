@@ -128,8 +128,16 @@ describe('starting a flight', () => {
   });
 
   test('a number flown before is offered until it has nothing to add', () => {
-    expect(flownBefore(history, { flightNumber: 'ba 112' }).flight).toBe(outbound);
+    expect(flownBefore(history, { flightNumber: 'ba 112' }).leg.flight).toBe(outbound);
     expect(flownBefore(history, draftOf(legOf(outbound)))).toBeUndefined();
+  });
+
+  test('it fills only blanks, and isn’t offered for another route', () => {
+    const { fills } = flownBefore(history, { flightNumber: 'BA112', depLocal: '09:00', airlineName: 'Iberia' });
+    expect(fills).toMatchObject({ toAirportId: outbound.toAirportId });
+    for (const typed of ['flightNumber', 'depLocal', 'airlineName', 'airlineId'])
+      expect(fills).not.toHaveProperty(typed);
+    expect(flownBefore(history, { flightNumber: 'BA112', toAirportId: 1 })).toBeUndefined();
   });
 });
 

@@ -127,5 +127,10 @@ test('a starter is copied, reordered, duplicated, renamed and deleted', async ({
   await answer(page, 'City break');
   await button(page, 'Back').click();
   await choose(page, 'Template actions', /^Delete template/);
-  await expect(button(page, /\d+ items/)).toHaveText([/City break11 items/]);
+  await expect(button(page, /\d+ items/)).toHaveText([
+    /City break11 items/,
+    /Carry-on weekend.*Copy/,
+    /Long haul.*Copy/,
+    /Work trip.*Copy/,
+  ]);
 });

@@ -159,9 +159,20 @@ test('it locks after a minute away and not before, and a half-made edit is still
   await expect(locked(page)).toBeVisible();
   expect(await page.content()).not.toContain('Half a thought');
   await page.keyboard.press('Escape');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Unlock documents').click();
   await enterPasscode(page);
   await expect(field(page, 'Notes')).toHaveValue('Half a thought');
+
+  await button(page, 'Save document').click();
+  await button(page, 'Search documents').click();
+  await page.getByRole('searchbox').fill(SECRETS.reference);
+  await button(page, 'Add document').click();
+  await field(page, 'Policy number').fill(SECRETS.reference);
+  await leaveFor('01:00');
+  await expect(locked(page)).toBeVisible();
+  expect(await page.content()).not.toContain(SECRETS.reference);
 });
 
 test('a forgotten passcode takes an emailed code, which leaves no extra sign-in behind', async ({

@@ -1,6 +1,4 @@
 // The browser's own buttons and addresses, which the router follows without asking.
-import { randomUUID } from 'node:crypto';
-
 import { button, expect, field, openTab, shown, signInAs, test } from '../support/browser.ts';
 import { PHONE, WIDE } from '../support/chromium.ts';
 import { flight } from '../support/flights.ts';
@@ -56,9 +54,8 @@ test('a form that was kept still saves and closes to where it was opened', async
 });
 
 test('Back keeps an item’s new name, and asks about one that isn’t added yet', async ({ page, start, traveller }) => {
-  const [id, updatedAt] = [randomUUID(), new Date().toISOString()];
-  await traveller.save('checklists', { id, updatedAt, name: 'Packing' });
-  await traveller.save('items', { id: randomUUID(), updatedAt, checklistId: id, order: 1, text: 'Hat' });
+  const [list] = await traveller.save('checklists', { name: 'Packing' });
+  await traveller.save('items', { checklistId: list.id, order: 1, text: 'Hat' });
   await start('/checklists');
   await button(page, /^Packing/).click();
   await button(page, 'Reorder Hat').waitFor();
@@ -89,9 +86,9 @@ test('a double click presses nothing in what its first half opened', async ({ pa
 });
 
 test('a link opens its page after signing in', async ({ page, server, traveller }) => {
-  const record = flight('2025-10-12 LHR JFK', { seat: '22K' });
-  await traveller.save('flights', record);
-  await page.goto(`/flights/edit?id=${record.id}`);
+  const stored = flight('2025-10-12 LHR JFK', { seat: '22K' });
+  await traveller.save('flights', stored);
+  await page.goto(`/flights/edit?id=${stored.id}`);
   await field(page, 'Email').fill(traveller.email);
   await button(page, 'Send code').click();
   await field(page, 'Code').waitFor();

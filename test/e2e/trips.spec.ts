@@ -150,7 +150,7 @@ test('the keyboard gets from a trip to a photo’s pin, past nothing that axe fi
     while (!(await next.evaluate((element) => element === document.activeElement))) await page.keyboard.press('Tab');
     await page.keyboard.press(next === map ? 'ArrowUp' : 'Enter');
   }
-  await expect(shown(page, /^35\.1\d+° N, 135\.7538° E$/)).toBeVisible();
+  await expect(shown(page, /^35\.2\d+° N, 135\.7538° E$/)).toBeVisible();
 });
 
 test.describe('with the app installed', () => {

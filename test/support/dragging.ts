@@ -40,3 +40,11 @@ export async function dragOnto(locator, target, kind) {
   await reachFor(locator);
   await drag(locator, kind, { dy: (await middleOf(target)).y - (await middleOf(locator)).y });
 }
+
+/** Holds a finger on an element until `opened` shows, and lifts it. */
+export async function pressAndHold(locator, opened) {
+  const [at, finger] = [await middleOf(locator), await pointerOn(locator.page(), 'touch')];
+  await finger.down(at);
+  await opened.waitFor();
+  await finger.up();
+}

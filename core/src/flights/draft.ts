@@ -83,7 +83,7 @@ export function newDraft({ flown, legs, today }: Log): Draft {
 }
 
 /** What stays the same from one day's flight to the next under one number. */
-export function scheduleOf(leg: Leg): Partial<Draft> {
+function scheduleOf(leg: Leg): Partial<Draft> {
   const { fromAirportId, toAirportId, airlineId, airlineName, flightNumber, depLocal, arrLocal, aircraft } =
     draftOf(leg);
   return { fromAirportId, toAirportId, airlineId, airlineName, flightNumber, depLocal, arrLocal, aircraft };
@@ -110,17 +110,27 @@ export function followUpDraft(kind: FollowUp, leg: Leg, today: string): Draft {
   return { ...onward, toAirportId: leg.from.id, date: stillAway ? today : landed };
 }
 
-/** The latest flight with the draft's number, or on its route while it has none, if that would fill something in. */
-export function flownBefore({ legs }: Log, draft: Partial<Draft>): Leg | undefined {
-  const number = tidyFlightNumber(draft.flightNumber ?? '');
-  const match = legs.findLast(({ flight, from, to }) =>
-    number
-      ? flight.flightNumber === number
-      : flight.flightNumber && from.id === draft.fromAirportId && to.id === draft.toAirportId,
+/** What a flight has for the fields that a draft has left blank. */
+function blanksFrom(leg: Leg, draft: Partial<Draft>): Partial<Draft> {
+  const isBlank = (field: keyof Draft): boolean => !draft[field === 'airlineId' ? 'airlineName' : field];
+  return Object.fromEntries(
+    Object.entries(scheduleOf(leg)).filter(([field, value]) => value && isBlank(field as keyof Draft)),
   );
-  const addsSomething =
-    match && Object.entries(scheduleOf(match)).some(([field, value]) => value && !draft[field as keyof Draft]);
-  return addsSomething ? match : undefined;
+}
+
+/** The latest flight with the draft's number, or on its route while it has none, with the blanks that it would fill. */
+export function flownBefore({ legs }: Log, draft: Partial<Draft>): { leg: Leg; fills: Partial<Draft> } | undefined {
+  const number = tidyFlightNumber(draft.flightNumber ?? '');
+  const { fromAirportId, toAirportId } = draft;
+  if (!number && !(fromAirportId && toAirportId)) return undefined;
+  const leg = legs.findLast(
+    ({ flight, from, to }) =>
+      (number ? flight.flightNumber === number : flight.flightNumber) &&
+      from.id === (fromAirportId ?? from.id) &&
+      to.id === (toAirportId ?? to.id),
+  );
+  const fills = leg && blanksFrom(leg, draft);
+  return fills && Object.keys(fills).length > 0 ? { leg, fills } : undefined;
 }
 
 /** The traveller's own airports for one end of a flight: first those flown to or from the other end, then the most used. */

@@ -17,6 +17,12 @@ import type { View } from './view.ts';
 export type Patch<E extends Entity> = Partial<Records[E]> & { id: string; alsoDelete?: string[] };
 export type Edit = { [E in Entity]: { entity: E; record: Patch<E> } }[Entity];
 
+/** The fields that differ from the record as its form opened, so that saving leaves alone what was changed elsewhere since. */
+export function changedFrom<T extends object>(opened: object | undefined, fields: T): Partial<T> {
+  const was = new Map(Object.entries(opened ?? {}));
+  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => was.get(name) !== value)) as Partial<T>;
+}
+
 function tally(view: View, entity: Entity): Map<string, number> {
   const tallies = new Map<string, number>();
   for (const record of RULES[entity].limit ? view.list(entity) : []) {

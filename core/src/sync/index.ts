@@ -1,4 +1,4 @@
-export type { Edit, Patch } from './edits.ts';
+export { changedFrom, type Edit, type Patch } from './edits.ts';
 export * from './engine.ts';
 export * from './protocol.ts';
 export * from './state.ts';

@@ -2,7 +2,7 @@
 import { daysBetween } from '../calendar/index.ts';
 import { isDatedToTheDay, type Leg, type Log } from '../flights/index.ts';
 import { calendarDate } from '../records/fields.ts';
-import type { TravelDocument, Trip } from '../records/index.ts';
+import type { Stop, TravelDocument, Trip } from '../records/index.ts';
 import { legsInTrip } from './contents.ts';
 
 export type TripDates = Pick<Trip, 'startDate' | 'endDate'>;
@@ -58,9 +58,19 @@ export function expiresTooSoon(
   return validTo !== null && validTo < endDate && today <= endDate;
 }
 
-/** What a form says, without refusing it, of a date that isn't on the trip. */
-export function outsideHint(trip: TripDates, typed: string | null | undefined): string | undefined {
-  return isDate(typed) && !isDuring(trip, typed) ? 'That’s outside this trip’s dates.' : undefined;
+/** What a form says, without refusing it, of a date that isn't on the trip, or at the stop that it is planned for. */
+export function outsideHint(trip: TripDates, typed: string | null | undefined, stop?: Stop): string | undefined {
+  if (!isDate(typed)) return undefined;
+  if (!isDuring(trip, typed)) return 'That’s outside this trip’s dates.';
+  const away = stop && !isDuring({ startDate: stop.arrive ?? typed, endDate: stop.depart ?? typed }, typed);
+  return away ? `That’s outside your dates in ${stop.city}.` : undefined;
+}
+
+/** How many days a trip has been put off or brought forward. It is 0 unless both of its dates moved the same way. */
+export function daysMoved(was: TripDates, now: TripDates): number {
+  if (!isDate(now.startDate) || !isDate(now.endDate)) return 0;
+  const days = daysBetween(was.startDate, now.startDate);
+  return days * daysBetween(was.endDate, now.endDate) > 0 ? days : 0;
 }
 
 /** The flights in no trip that fall within some dates, which a form may not have finished with. */

@@ -3,6 +3,7 @@ import { isDatedToTheDay, type Leg } from '../flights/index.ts';
 import { formatCount, formatDate, formatDateRange, joinDetails } from '../format/index.ts';
 import { distanceKm } from '../geo/index.ts';
 import { type Attraction, inOrder, moveTo, type Ordered, type Stop } from '../records/index.ts';
+import type { Edit } from '../sync/index.ts';
 import { atStop } from './contents.ts';
 import { isDuring, type TripDates } from './dates.ts';
 
@@ -81,6 +82,19 @@ export function moveAmong(
 ): Ordered[] {
   const index = sorted.findIndex((row) => row.id === shown[shownIndex].id);
   return moveTo(sorted, id, index);
+}
+
+/** The edits that move every dated stop and attraction by so many days. */
+export function shiftItinerary({ stays }: Itinerary, days: number): Edit[] {
+  const shift = (date: string | null): string | null => date && addDays(date, days);
+  return stays.flatMap(({ id, arrive, depart, attractions }): Edit[] => [
+    ...(arrive || depart
+      ? [{ entity: 'stops', record: { id, arrive: shift(arrive), depart: shift(depart) } } as const]
+      : []),
+    ...attractions.flatMap(({ id: own, day }): Edit[] =>
+      day ? [{ entity: 'attractions', record: { id: own, day: shift(day) } }] : [],
+    ),
+  ]);
 }
 
 /** A new stop starts on the day that the last one is left. */

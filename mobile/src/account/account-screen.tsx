@@ -71,7 +71,7 @@ export function AccountScreen(): ReactNode {
       label: 'Name',
       confirm: 'Save name',
       initial: displayName ?? '',
-      placeholder: 'Ada Lovelace',
+      example: 'Ada Lovelace',
       onSave: (name) => data.save('users', { id, displayName: name }),
     });
   }

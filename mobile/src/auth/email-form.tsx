@@ -24,7 +24,7 @@ export function EmailForm({ initial, onSent }: { initial: string; onSent: (chall
         onChange={setTyped}
         error={error}
         hint="We’ll send you a code. If you’re new, that makes your account."
-        placeholder="ada@example.com"
+        example="ada@example.com"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/api/services';
@@ -23,6 +23,7 @@ export function SignInScreen(): ReactNode {
   const wide = useIsAtLeast('desktop');
   const { lapsedEmail } = useSession();
   const { challenge } = useAwaitedCode();
+  const [lastTyped, setLastTyped] = useState(lapsedEmail ?? '');
   useLayoutEffect(forgetExpiredCode, []);
 
   // A logout that fails here is still owed, and goes before the next sign-in.
@@ -41,7 +42,14 @@ export function SignInScreen(): ReactNode {
           </Text>
           <Column gap={4}>
             <CodeForm challenge={challenge} onResent={awaitCode} onSignedIn={() => awaitCode(null)} />
-            <Button kind="text" label="Use another address" onPress={() => awaitCode(null)} />
+            <Button
+              kind="text"
+              label="Use another address"
+              onPress={() => {
+                setLastTyped(challenge.email);
+                awaitCode(null);
+              }}
+            />
           </Column>
         </>
       ) : (
@@ -56,7 +64,7 @@ export function SignInScreen(): ReactNode {
             <Notice tone="primary" message="Sign in again to carry on. Your unsent changes are safe on this device." />
           )}
           <ProviderButtons />
-          <EmailForm initial={lapsedEmail ?? ''} onSent={awaitCode} />
+          <EmailForm initial={lastTyped} onSent={awaitCode} />
         </>
       )}
     </Screen>

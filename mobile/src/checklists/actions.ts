@@ -36,7 +36,7 @@ export function addChecklist(data: Data, tripId: string | null): void {
     askForText({
       title: 'New checklist',
       label: 'Name',
-      placeholder: 'Packing',
+      example: 'Packing',
       confirm: 'Create checklist',
       onSave: (name) => startChecklist(data, { name, items: [] }, tripId),
     });
@@ -65,7 +65,7 @@ export function askForTemplate(data: Data, title: string, { name, items }: Start
     title,
     label: 'Name',
     initial: name,
-    placeholder: 'Summer holiday',
+    example: 'Summer holiday',
     confirm: 'Create template',
     onSave: (typed) => createTemplate(data, { name: typed, items }),
   });

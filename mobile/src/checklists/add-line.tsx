@@ -1,38 +1,50 @@
 import { readLines, type Starter } from '@godwit/core/checklists';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { messageOf } from '@/api/errors';
 import { ActionBar } from '@/components/action-bar';
 import { IconButton } from '@/components/icon-button';
 import { useLeaveGuard } from '@/components/leave-guard';
 import { TextField } from '@/components/text-field';
+import { showToast } from '@/components/toast';
 
 import { chooseCategory } from './choose-category';
 
-type Props = { lines: Starter['items']; onAdd: (lines: Starter['items']) => Promise<void> };
+const HEIGHT = { least: 49, most: 140 };
+
+type Props = {
+  lines: Starter['items'];
+  onAdd: (lines: Starter['items']) => Promise<void>;
+  /** Once the list is deleted, there is nothing to keep typed text for. */
+  deleted: boolean;
+};
 
 /** The field at the foot of a list. It stays ready for the next item, and pasted lines become an item each. */
-export function AddLine({ lines, onAdd }: Props): ReactNode {
+export function AddLine({ lines, onAdd, deleted }: Props): ReactNode {
   const [typed, setTyped] = useState('');
   const [category, setCategory] = useState<string | null>(null);
   const [error, setError] = useState<string>();
-  useLeaveGuard(typed.trim() !== '');
+  useLeaveGuard(typed.trim() !== '' && !deleted);
+  const [height, setHeight] = useState(HEIGHT.least);
 
   function add(text: string): void {
     setTyped('');
     setError(undefined);
-    onAdd(readLines(text).map((line) => ({ text: line, category }))).catch((failure: unknown) => {
-      setTyped((since) => text + since);
-      setError(messageOf(failure));
-    });
+    setHeight(HEIGHT.least);
+    onAdd(readLines(text).map((line) => ({ text: line, category }))).then(
+      () => category && text.trim() && showToast(`Added to ${category}`),
+      (failure: unknown) => {
+        setTyped((since) => text + since);
+        setError(messageOf(failure));
+      },
+    );
   }
 
   return (
     <ActionBar>
       <TextField
         label={category ? `Add to ${category}` : 'Add an item'}
-        placeholder="Passport"
+        example="Passport"
         // A one-line field would drop the line breaks from pasted text.
         multiline
         submitBehavior="submit"
@@ -46,7 +58,8 @@ export function AddLine({ lines, onAdd }: Props): ReactNode {
           event.preventDefault();
           add(typed);
         }}
-        style={styles.input}
+        onContentSizeChange={({ nativeEvent }) => setHeight(nativeEvent.contentSize.height)}
+        style={{ minHeight: HEIGHT.least, maxHeight: HEIGHT.most, height: typed ? height : HEIGHT.least }}
         trailing={
           <>
             <IconButton
@@ -70,5 +83,3 @@ export function AddLine({ lines, onAdd }: Props): ReactNode {
     </ActionBar>
   );
 }
-
-const styles = StyleSheet.create({ input: { minHeight: 49, height: 49 } });

@@ -21,7 +21,7 @@ import { showToast } from '@/components/toast';
 import { chooseTrip } from '@/components/trip-field';
 import { useAction } from '@/components/use-action';
 import { useData } from '@/data/context';
-import { useOpenRecord, useRecords } from '@/data/records';
+import { useOpenRecord, useRecord, useRecords } from '@/data/records';
 import { usePullToRefresh, useSyncEvery } from '@/data/syncing';
 
 import { askForTemplate, askToRename, newItems } from './actions';
@@ -36,6 +36,7 @@ function OpenChecklist({ checklist }: { checklist: Checklist }): ReactNode {
   const data = useData();
   const trips = useRecords('trips');
   const items = inOrder(useRecords('items').filter(({ checklistId }) => checklistId === id));
+  const deleted = useRecord('checklists', id) === undefined;
   const refresh = usePullToRefresh();
   const sharing = useAction(() => shareChecklist(data, id));
   const [hidesTicked, setHidesTicked] = useState(false);
@@ -123,7 +124,7 @@ function OpenChecklist({ checklist }: { checklist: Checklist }): ReactNode {
   );
 
   return (
-    <Screen header={header} refresh={refresh} footer={<AddLine lines={items} onAdd={add} />}>
+    <Screen header={header} refresh={refresh} footer={<AddLine lines={items} onAdd={add} deleted={deleted} />}>
       {shown.length === 0 && (
         <Text colour="secondary">
           {items.length > 0

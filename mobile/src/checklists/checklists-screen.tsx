@@ -28,6 +28,7 @@ export function ChecklistsScreen(): ReactNode {
   const templates = [...useRecords('templates')].sort(byName);
   const checklists = [...useRecords('checklists')].sort(byName);
   const tripNames = new Map(useRecords('trips').map(({ id, name }) => [id, name]));
+  const starters = starterTemplates().filter(({ name }) => !templates.some((own) => own.name === name));
   const newTemplate = (): void => askForTemplate(data, 'New template', { name: '', items: [] });
 
   return (
@@ -36,32 +37,13 @@ export function ChecklistsScreen(): ReactNode {
       header={<InnerHeader title="Travel Checklist" onBack={() => goBack('/more')} />}
     >
       {templates.length === 0 ? (
-        <>
-          <EmptyState
-            icon="check-square"
-            title="No templates yet"
-            message="Write down what you take once, and start each trip’s checklist from it."
-          >
-            <Button label="New template" onPress={newTemplate} />
-          </EmptyState>
-          <RowGroup label="Or start from one of these">
-            {starterTemplates().map((starter) => (
-              <ListRow
-                key={starter.name}
-                icon="list"
-                title={starter.name}
-                detail={sizeOf(starter)}
-                chevron={false}
-                trailing={
-                  <Text size="label" weight={600} colour="primary">
-                    Copy
-                  </Text>
-                }
-                onPress={() => attempt(() => createTemplate(data, starter))}
-              />
-            ))}
-          </RowGroup>
-        </>
+        <EmptyState
+          icon="check-square"
+          title="No templates yet"
+          message="Write down what you take once, and start each trip’s checklist from it."
+        >
+          <Button label="New template" onPress={newTemplate} />
+        </EmptyState>
       ) : (
         <RowGroup label="Templates">
           {templates.map((template) => (
@@ -76,6 +58,23 @@ export function ChecklistsScreen(): ReactNode {
           <ListRow icon="plus" title="New template" chevron={false} onPress={newTemplate} />
         </RowGroup>
       )}
+      <RowGroup label={templates.length === 0 ? 'Or start from one of these' : 'Ready-made templates'}>
+        {starters.map((starter) => (
+          <ListRow
+            key={starter.name}
+            icon="list"
+            title={starter.name}
+            detail={sizeOf(starter)}
+            chevron={false}
+            trailing={
+              <Text size="label" weight={600} colour="primary">
+                Copy
+              </Text>
+            }
+            onPress={() => attempt(() => createTemplate(data, starter))}
+          />
+        ))}
+      </RowGroup>
       <RowGroup label="Checklists">
         {checklists.map((checklist) => (
           <ChecklistRow key={checklist.id} checklist={checklist} tripName={tripNames.get(checklist.tripId ?? '')} />

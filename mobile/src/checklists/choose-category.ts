@@ -30,7 +30,7 @@ export function chooseCategory(
           askForText({
             title: 'New category',
             label: 'Name',
-            placeholder: 'Clothes',
+            example: 'Clothes',
             confirm: 'Use category',
             onSave: (typed) => onChoose(checked(itemSchema.shape.category, typed)),
           }),

@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, type View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Checkbox } from '@/components/checkbox';
@@ -44,6 +44,14 @@ export function LineRow({
 }: Props): ReactNode {
   const [renaming, setRenaming] = useState(false);
   const { width, fontScale } = useWindowDimensions();
+  const words = useRef<View>(null);
+
+  function stopRenaming(): void {
+    setRenaming(false);
+    // The field took a browser's focus with it, unless that has gone on to something else.
+    if (process.env.EXPO_OS === 'web')
+      setTimeout(() => document.activeElement === document.body && words.current?.focus());
+  }
 
   function showActions(): void {
     showMenu({
@@ -65,13 +73,14 @@ export function LineRow({
         {renaming ? (
           <Row style={!tick && styles.unticked}>
             {tick}
-            <RenameField text={text} onSave={(typed) => onChange({ text: typed })} onClose={() => setRenaming(false)} />
+            <RenameField text={text} onSave={(typed) => onChange({ text: typed })} onClose={stopRenaming} />
           </Row>
         ) : (
           <SwipeRow name={text} onDelete={onDelete}>
             <Row style={!tick && styles.unticked}>
               {tick}
               <Touchable
+                ref={words}
                 aria-label={`Rename ${text}`}
                 shrink={1}
                 onPress={() => setRenaming(true)}

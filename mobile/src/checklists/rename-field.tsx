@@ -14,13 +14,10 @@ export function RenameField({ text, onSave, onClose }: Props): ReactNode {
   const [typed, setTyped] = useState(text);
   // A browser would start at the beginning of the text.
   const [caret] = useState(process.env.EXPO_OS === 'web' ? { start: text.length } : undefined);
-  const unsaved = useRef(false);
-
-  async function save(): Promise<void> {
-    if (!unsaved.current) return;
-    unsaved.current = false;
-    if (typed.trim() && typed !== text) await onSave(typed);
-  }
+  // One try for each text, which Enter, the blur that follows it and leaving the screen all share.
+  const saving = useRef<Promise<unknown>>(undefined);
+  const save = (): Promise<unknown> =>
+    (saving.current ??= typed.trim() && typed !== text ? onSave(typed) : Promise.resolve());
 
   // A name that is refused stays in the field.
   const finish = (): Promise<void> => attempt(() => save().then(onClose));
@@ -43,14 +40,14 @@ export function RenameField({ text, onSave, onClose }: Props): ReactNode {
         value={typed}
         selection={caret}
         onChangeText={(next) => {
-          unsaved.current = true;
+          saving.current = undefined;
           setTyped(next.replace(/\s*\n\s*/g, ' '));
         }}
         onSubmitEditing={finish}
         onBlur={finish}
         onKeyPress={({ nativeEvent }) => {
           if (nativeEvent.key !== 'Escape') return;
-          unsaved.current = false;
+          saving.current = Promise.resolve();
           onClose();
         }}
         style={[StyleSheet.absoluteFill, styles.padded, styles.input]}

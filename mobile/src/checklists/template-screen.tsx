@@ -13,7 +13,7 @@ import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { useData } from '@/data/context';
-import { useOpenRecord } from '@/data/records';
+import { useOpenRecord, useRecord } from '@/data/records';
 
 import { askForTemplate, askToRename, startChecklist } from './actions';
 import { AddLine } from './add-line';
@@ -36,6 +36,7 @@ function OpenTemplate({ template }: { template: Template }): ReactNode {
   const { id, name, items } = template;
   const data = useData();
   const [inTurn] = useState(oneAtATime);
+  const deleted = useRecord('templates', id) === undefined;
   const shown = withIds(items);
 
   // All the lines are one record, so each change waits for the last and builds on it.
@@ -107,7 +108,7 @@ function OpenTemplate({ template }: { template: Template }): ReactNode {
   return (
     <Screen
       header={header}
-      footer={<AddLine lines={items} onAdd={(added) => change((lines) => [...lines, ...added])} />}
+      footer={<AddLine lines={items} deleted={deleted} onAdd={(added) => change((lines) => [...lines, ...added])} />}
     >
       {items.length === 0 && (
         <Text colour="secondary">Add what you always take. Each checklist made from this gets its own copy.</Text>

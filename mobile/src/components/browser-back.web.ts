@@ -1,7 +1,7 @@
 // The router follows a browser's Back and Forward without asking the screen, and a page can't cancel them.
 // So the move is hidden from the router, and undone.
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 
 import type { OnBack } from './browser-back.types';
 
@@ -38,7 +38,8 @@ export function useBrowserBack(wanted: boolean, onBack: OnBack): void {
   const path = usePathname();
   const tell = useEffectEvent(onBack);
 
-  useEffect(() => {
+  // At once, since the router throws if a screen starts guarding just after Back has removed it.
+  useLayoutEffect(() => {
     if (!wanted) return undefined;
     const hold: Hold = { path, entry: entryNow(), onBack: (carryOn) => tell(carryOn) };
     holds.push(hold);

@@ -1,14 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LIST_FOOT } from '@/theme/tokens';
 
 import { CardSlice } from './card';
+import { List } from './list';
 import { columnStyle, type Refresh, type Width } from './screen';
-
-/** Without this, a list holds a row that is added at its top above the edge, out of sight. */
-export const NOT_ANCHORED = { disabled: true };
 
 type Props<T> = {
   rows: readonly T[];
@@ -27,7 +24,7 @@ type Props<T> = {
 export function CardList<T>({ rows, keyOf, renderRow, width, top = 8, refresh, above, children }: Props<T>): ReactNode {
   const column = columnStyle(width);
   return (
-    <FlashList
+    <List
       data={rows}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
@@ -39,7 +36,6 @@ export function CardList<T>({ rows, keyOf, renderRow, width, top = 8, refresh, a
       )}
       ListHeaderComponent={above ? <View style={column}>{above}</View> : null}
       ListFooterComponent={children ? <View style={column}>{children}</View> : null}
-      maintainVisibleContentPosition={NOT_ANCHORED}
       contentContainerStyle={{ paddingTop: top, paddingBottom: LIST_FOOT }}
       {...refresh}
     />

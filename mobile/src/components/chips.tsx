@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 
 import { themedStyles } from '@/theme/theme';
@@ -40,10 +40,19 @@ export function Chip({ label, icon, selected, opensMenu, style, ...props }: Prop
 }
 
 /** One line of chips that scrolls sideways, out to the edges of a padded list. */
-export function ChipStrip({ label, children }: { label: string; children: ReactNode }): ReactNode {
+export function ChipStrip({
+  ref,
+  label,
+  children,
+}: {
+  ref?: Ref<ScrollView>;
+  label: string;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       role="group"
       aria-label={label}

@@ -37,7 +37,7 @@ function openPicker(title: string, picking: Picking): void {
   else showSheet({ title, closeLabel: null, content: <PickerSheet {...picking} /> });
 }
 
-export function DateField({ value, onChange, rough, near, ...field }: DateFieldProps): ReactNode {
+export function DateField({ value, onChange, rough, near, past: _past, ...field }: DateFieldProps): ReactNode {
   const current = readTypedDate(value ?? '', localDate());
 
   function pick(): void {
@@ -60,7 +60,7 @@ export function DateField({ value, onChange, rough, near, ...field }: DateFieldP
     askForText({
       title: 'Roughly when?',
       label: 'Month or year',
-      placeholder: 'Oct 1998',
+      example: 'Oct 1998',
       confirm: 'Set date',
       onSave: setTyped,
     });
@@ -84,7 +84,7 @@ export function DateField({ value, onChange, rough, near, ...field }: DateFieldP
   );
 }
 
-export function TimeField({ value, onChange, ...field }: TimeFieldProps): ReactNode {
+export function TimeField({ value, onChange, example: _example, ...field }: TimeFieldProps): ReactNode {
   function pick(): void {
     const start = new Date(`2000-01-01T${value || '12:00'}Z`);
     openPicker(field.label, {

@@ -12,4 +12,4 @@ export type DateFieldProps = Labelled &
   };
 
 /** The value is `HH:MM`, or empty. */
-export type TimeFieldProps = Labelled & Bound<string | null | undefined, string> & { placeholder: string };
+export type TimeFieldProps = Labelled & Bound<string | null | undefined, string> & { example: string };

@@ -6,7 +6,7 @@ import {
   type RoughDate,
   writeRoughDate,
 } from '@godwit/core/calendar';
-import { formatRoughDate } from '@godwit/core/format';
+import { formatDate, formatRoughDate } from '@godwit/core/format';
 import { type ReactNode, useState } from 'react';
 
 import { Calendar } from './calendar';
@@ -62,7 +62,7 @@ export function DateField({ value, rough, near, past, ...props }: DateFieldProps
   return (
     <TidiedField
       {...props}
-      placeholder="12 Oct 2026"
+      example={formatDate(nearDate ?? today)}
       unreadable="Enter a date such as 12 Oct 2026."
       value={current ? formatRoughDate(current) : value}
       read={(text) => {

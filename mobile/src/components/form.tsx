@@ -13,6 +13,8 @@ type Props<Values extends FieldValues, Checked> = Omit<FormFrameProps, 'onSave' 
   form: UseFormReturn<Values, unknown, Checked>;
   /** Saves, then leaves the form. If it throws, the reason is shown and everything typed stays. */
   onSave: (values: Checked) => Promise<void>;
+  /** Set while there is work to lose that the form's values don't show yet. */
+  unsaved?: boolean;
 };
 
 /** An add or edit screen for a react-hook-form form. */
@@ -20,10 +22,11 @@ export function Form<Values extends FieldValues, Checked>({
   form,
   onSave,
   remove,
+  unsaved = false,
   ...frame
 }: Props<Values, Checked>): ReactNode {
   const { isDirty, isSubmitted, isSubmitting, errors } = useFormState({ control: form.control });
-  const leaving = useLeaveGuard(isDirty);
+  const leaving = useLeaveGuard(isDirty || unsaved);
 
   // Rules span fields, so once Save has been tried, any change checks them all again.
   useEffect(

@@ -4,15 +4,22 @@ import { StyleSheet } from 'react-native';
 
 import { askInSheet } from './ask-in-sheet';
 import { Button } from './button';
-import { closeSheet, showSheet } from './sheet';
+import { closeSheet, showSheet, useHoldsText } from './sheet';
 import { Row } from './stack';
 import { TextField } from './text-field';
 import { useAction } from './use-action';
 
-type AnswersProps = { confirm: string; cancel?: string; danger?: boolean; busy?: boolean; onConfirm: () => void };
+type AnswersProps = {
+  confirm: string;
+  cancel?: string;
+  danger?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+  onConfirm: () => void;
+};
 
 /** The pair of buttons at the foot of a sheet. */
-export function Answers({ confirm, cancel = 'Cancel', danger, busy, onConfirm }: AnswersProps): ReactNode {
+export function Answers({ confirm, cancel = 'Cancel', danger, busy, disabled, onConfirm }: AnswersProps): ReactNode {
   return (
     <Row gap={8} wrap>
       <Button kind="outlined" label={cancel} onPress={closeSheet} style={styles.answer} />
@@ -20,6 +27,7 @@ export function Answers({ confirm, cancel = 'Cancel', danger, busy, onConfirm }:
         kind={danger ? 'danger' : 'filled'}
         label={confirm}
         busy={busy}
+        disabled={disabled}
         onPress={onConfirm}
         style={styles.answer}
       />
@@ -41,13 +49,14 @@ type TextQuestion = {
   label: string;
   confirm: string;
   initial?: string;
-  placeholder?: string;
+  example?: string;
   /** If it fails, its message shows at the field and the text stays. */
   onSave: (text: string) => unknown;
 };
 
-function TextAnswer({ label, confirm, initial = '', placeholder, onSave }: TextQuestion): ReactNode {
+function TextAnswer({ label, confirm, initial = '', example, onSave }: TextQuestion): ReactNode {
   const [text, setText] = useState(initial);
+  useHoldsText(text !== initial);
   const { run, busy, error } = useAction(async () => {
     await onSave(text);
     closeSheet();
@@ -58,7 +67,7 @@ function TextAnswer({ label, confirm, initial = '', placeholder, onSave }: TextQ
         label={label}
         value={text}
         onChange={setText}
-        placeholder={placeholder}
+        example={example}
         error={error}
         autoFocus
         selectTextOnFocus

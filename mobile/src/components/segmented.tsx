@@ -34,5 +34,5 @@ export function Segmented<T extends string>({ label, options, value, onChange }:
 const useStyles = themedStyles((colours) => ({
   track: { padding: 4, borderRadius: CORNERS.card, backgroundColor: colours.quiet },
   segment: { flex: 1, minHeight: TOUCH_SIZE, borderRadius: 9, alignItems: 'center', justifyContent: 'center' },
-  chosen: { backgroundColor: colours.card, boxShadow: colours.cardShadow },
+  chosen: { backgroundColor: colours.scheme === 'dark' ? colours.border : colours.card, boxShadow: colours.cardShadow },
 }));

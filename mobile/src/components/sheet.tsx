@@ -25,11 +25,11 @@ export type Sheet = {
   onClose?: () => void;
 };
 
-const useOpenSheet = create<{ sheet?: Sheet; count: number }>(() => ({ count: 0 }));
+const useOpenSheet = create<{ sheet?: Sheet; count: number; holdsText?: boolean }>(() => ({ count: 0 }));
 
 function replaceSheet(next: Sheet | undefined): void {
   const { sheet, count } = useOpenSheet.getState();
-  useOpenSheet.setState({ sheet: next, count: count + 1 });
+  useOpenSheet.setState({ sheet: next, count: count + 1, holdsText: false });
   sheet?.onClose?.();
 }
 
@@ -42,13 +42,22 @@ export function closeSheet(): void {
   replaceSheet(undefined);
 }
 
+/** While a sheet holds typed text, a tap beside it and the browser's Back leave it open. Its own buttons still close it. */
+export function useHoldsText(holdsText: boolean): void {
+  useEffect(() => useOpenSheet.setState({ holdsText }), [holdsText]);
+}
+
+function closeUnlessHoldingText(): void {
+  if (!useOpenSheet.getState().holdsText) closeSheet();
+}
+
 export function SheetHost(): ReactNode {
   const styles = useStyles();
   const { sheet, count } = useOpenSheet();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsAtLeast('tablet');
   useEffect(() => closeSheet, []);
-  useBrowserBack(sheet !== undefined, closeSheet);
+  useBrowserBack(sheet !== undefined, closeUnlessHoldingText);
   if (!sheet) return null;
 
   const { title, detail, content, closeLabel = 'Cancel' } = sheet;
@@ -75,7 +84,7 @@ export function SheetHost(): ReactNode {
           </View>
           {closeLabel !== null && <Button kind="text" label={closeLabel} onPress={closeSheet} style={styles.close} />}
         </Appear>
-        <Backdrop colour="sheetBackdrop" onPress={closeSheet} />
+        <Backdrop colour="sheetBackdrop" onPress={closeUnlessHoldingText} />
       </View>
     </Overlay>
   );

@@ -12,6 +12,8 @@ export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 export type TextFieldProps = Labelled &
   Bound<string | null | undefined, string> &
   Omit<TextInputProps, 'value' | 'onChange'> & {
+    /** Shown while the field is empty, and marked so that it isn't taken for a value. */
+    example?: string;
     /** A button inside the box, at its right. */
     trailing?: ReactNode;
     /** Shown last, so that a hint or an error stays beside the box. */
@@ -26,6 +28,7 @@ export function TextField({
   value,
   onChange,
   onMount,
+  example,
   trailing,
   below,
   style,
@@ -46,6 +49,7 @@ export function TextField({
           aria-invalid={Boolean(error)}
           value={value ?? ''}
           onChangeText={onChange}
+          placeholder={example && `e.g. ${example}`}
           placeholderTextColor={colours.secondary}
           autoComplete="off"
           onSubmitEditing={props.multiline ? undefined : submit}

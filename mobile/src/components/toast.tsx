@@ -50,7 +50,7 @@ export function ToastHost(): ReactNode {
   }, [toast]);
 
   return (
-    <View role="status" aria-live="polite" style={[styles.place, { bottom: bottom + 84 }]}>
+    <View role="status" aria-live="polite" style={[styles.place, { bottom: bottom + 112 }]}>
       {toast && (
         <Appear style={[styles.toast, !action && styles.passive]}>
           <Text size="label" weight={500} colour="page" style={styles.message}>

@@ -6,12 +6,19 @@ import { LONG_PRESS_MS } from '@/theme/tokens';
 import type { TouchableProps } from './touchable.types';
 
 let lastPressed: unknown;
+let held = false;
+window.addEventListener('pointerdown', () => (held = false), true);
 
-/** The second half of a double click lands on whatever the first half opened, which nobody meant to press. */
-function isStray({ detail, currentTarget }: { detail?: number; currentTarget: unknown }): boolean {
-  const stray = detail === 2 && currentTarget !== lastPressed;
+/** The second half of a double click, and the finger that lifts from a long press, land on whatever has just opened. */
+function isStray({ detail = 0, currentTarget }: { detail?: number; currentTarget: unknown }): boolean {
+  const stray = (held && detail > 0) || (detail === 2 && currentTarget !== lastPressed);
   lastPressed = currentTarget;
   return stray;
+}
+
+function hold(onLongPress: () => void): void {
+  held = true;
+  onLongPress();
 }
 
 /** Everything that can be pressed is built on this. */
@@ -22,9 +29,10 @@ export function Touchable({
   haptic: _haptic,
   role = 'button',
   onPress,
+  onLongPress,
   ...props
 }: TouchableProps): ReactNode {
-  const { onLongPress, disabled } = props;
+  const { disabled } = props;
   const browserEvents = {
     // react-native-web gives the space bar to buttons alone, not to checkboxes, switches or tabs.
     onKeyDown(event: KeyboardEvent): void {
@@ -43,6 +51,7 @@ export function Touchable({
       role={role}
       delayLongPress={LONG_PRESS_MS}
       onPress={(event) => isStray(event) || onPress?.()}
+      onLongPress={onLongPress && (() => hold(onLongPress))}
       {...browserEvents}
       {...props}
       style={({ pressed, hovered }) => [

@@ -1,4 +1,4 @@
-import { type ReactNode, use, useEffect, useId, useState } from 'react';
+import { type ReactNode, use, useEffect, useEffectEvent, useId, useState } from 'react';
 import { type TextInputKeyPressEvent, View } from 'react-native';
 
 import { themedStyles } from '@/theme/theme';
@@ -17,8 +17,12 @@ type Props<T> = TextFieldProps & {
   onPick: (option: T) => void;
   /** Shows the options before the field has the focus. */
   offered?: boolean;
-  /** For a field where any text will do: Enter then takes an option only once the arrow keys have chosen it. */
+  /** For a field where any text will do: Tab then takes an option only once the arrow keys have chosen it. */
   freeText?: boolean;
+  /** Called a moment after the focus has left. */
+  onLeave?: () => void;
+  /** What Escape does, in place of closing the options. */
+  onCancel?: () => void;
 };
 
 /** A text field with suggestions under it. The arrow keys move through them, and Enter or Tab takes one. */
@@ -30,6 +34,8 @@ export function TypeAhead<T>({
   freeText,
   onChange,
   onBlur,
+  onLeave,
+  onCancel,
   ...props
 }: Props<T>): ReactNode {
   const styles = useStyles();
@@ -38,12 +44,16 @@ export function TypeAhead<T>({
   const [state, setState] = useState<'closed' | 'open' | 'closing'>('closed');
   const [moved, setMoved] = useState<number>();
   const shown = offered || state !== 'closed' ? options : [];
-  const active = moved ?? (props.value && !freeText ? 0 : -1);
+  const active = moved ?? (props.value ? 0 : -1);
   const activeOption: T | undefined = shown[active];
 
+  const leave = useEffectEvent(() => {
+    setState('closed');
+    onLeave?.();
+  });
   useEffect(() => {
     if (state !== 'closing') return undefined;
-    const timer = setTimeout(() => setState('closed'), CLOSE_DELAY_MS);
+    const timer = setTimeout(() => leave(), CLOSE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [state]);
 
@@ -55,15 +65,22 @@ export function TypeAhead<T>({
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
     const { key } = event.nativeEvent;
-    if (key === 'Tab' && activeOption !== undefined) pick(activeOption);
+    if (key === 'Tab' && activeOption !== undefined && (!freeText || moved !== undefined)) pick(activeOption);
+    if (key === 'Escape' && process.env.EXPO_OS === 'web' && (onCancel || (!offered && shown.length > 0))) {
+      // A dialog closes as this key is let go.
+      window.addEventListener('keyup', (released) => released.stopPropagation(), { capture: true, once: true });
+      setState('closed');
+      onCancel?.();
+    }
     if ((key !== 'ArrowDown' && key !== 'ArrowUp') || options.length === 0) return;
     event.preventDefault();
     setState('open');
     setMoved(key === 'ArrowDown' ? (active + 1) % options.length : (active < 1 ? options.length : active) - 1);
   }
 
-  // React Native's types lack the listbox role and its relations, which only browsers use.
-  const listbox: object = process.env.EXPO_OS === 'web' ? { role: 'listbox' } : {};
+  // Only browsers have this role, and only they would take the focus from the field as an option is pressed.
+  const listbox: object =
+    process.env.EXPO_OS === 'web' ? { role: 'listbox', onMouseDown: (event: Event) => event.preventDefault() } : {};
   return (
     <TextField
       role="combobox"

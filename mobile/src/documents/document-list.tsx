@@ -1,11 +1,10 @@
 import { groupDocuments, WORDING } from '@godwit/core/documents';
 import type { TravelDocument } from '@godwit/core/records';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSlice } from '@/components/card';
-import { NOT_ANCHORED } from '@/components/card-list';
+import { List } from '@/components/list';
 import { columnStyle } from '@/components/screen';
 import { GroupLabel, Text } from '@/components/text';
 import { usePullToRefresh } from '@/data/syncing';
@@ -36,12 +35,11 @@ export function DocumentList({ documents, none }: { documents: TravelDocument[];
     group.map((document, at) => ({ document, opens: at === 0, closes: at === group.length - 1 })),
   );
   return (
-    <FlashList
+    <List
       {...usePullToRefresh()}
       data={lines}
       renderItem={renderLine}
       keyExtractor={({ document }) => document.id}
-      maintainVisibleContentPosition={NOT_ANCHORED}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       ListEmptyComponent={

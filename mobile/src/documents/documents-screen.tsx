@@ -49,6 +49,12 @@ export function DocumentsScreen(): ReactNode {
   const wide = useIsWideBrowser();
   const [chosen, setChosen] = useState<DocumentType>();
   const [typed, setTyped] = useState<string>();
+  // What was searched for may be a reference.
+  const [wasLocked, setWasLocked] = useState(locked);
+  if (locked !== wasLocked) {
+    setWasLocked(locked);
+    if (locked) setTyped(undefined);
+  }
 
   if (documents.length === 0) {
     return (

@@ -2,7 +2,7 @@ import { type Leg, legOf, logOf } from '@godwit/core/flights';
 import { formatOrdinal } from '@godwit/core/format';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/button';
@@ -28,6 +28,7 @@ import { countFlights } from './descriptions';
 import { Ticket } from './ticket';
 
 const MAP_HEIGHT = { narrow: 300, wide: 380 };
+const MOST_OF_WINDOW = 0.55;
 const OVERLAP = 44;
 const BUTTONS_HEIGHT = 60;
 const SIDE_WIDTH = 460;
@@ -40,6 +41,7 @@ export function FlightDetails({ leg, onBack }: { leg: Leg; onBack?: () => void }
   const flights = useRecords('flights');
   const today = useToday();
   const wide = useIsAtLeast('tablet');
+  const { height } = useWindowDimensions();
   // With a wide window to itself, the ticket stands beside the map and not under it.
   const beside = useIsAtLeast('split') && onBack !== undefined;
   const { flight, route } = leg;
@@ -55,7 +57,14 @@ export function FlightDetails({ leg, onBack }: { leg: Leg; onBack?: () => void }
   const nth = onRoute.findIndex((other) => other.flight.id === flight.id) + 1;
   const [main, ...lesser] = FOLLOW_UP_ACTIONS;
   const map = (
-    <View style={[styles.map, beside ? styles.fill : { height: MAP_HEIGHT[wide ? 'wide' : 'narrow'] + top }]}>
+    <View
+      style={[
+        styles.map,
+        beside
+          ? styles.fill
+          : { height: Math.min(MAP_HEIGHT[wide ? 'wide' : 'narrow'], height * MOST_OF_WINDOW) + top },
+      ]}
+    >
       <FlightMap leg={leg} upcoming={flight.date > today} inset={{ top: top + BUTTONS_HEIGHT, bottom: OVERLAP }} />
     </View>
   );

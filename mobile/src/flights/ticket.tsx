@@ -87,7 +87,7 @@ export function Ticket({ leg }: { leg: Leg }): ReactNode {
   return (
     <Card style={styles.ticket}>
       <Column gap={4} style={styles.part}>
-        <Row gap={12} align="baseline" style={styles.heading}>
+        <Row wrap align="baseline" style={styles.heading}>
           <Text role="heading" weight={600} style={styles.service}>
             {joinDetails(airline, flight.flightNumber) || 'Flight'}
           </Text>
@@ -145,8 +145,8 @@ export function Ticket({ leg }: { leg: Leg }): ReactNode {
 const useStyles = themedStyles((colours) => ({
   ticket: { borderRadius: CORNERS.lead },
   part: { paddingHorizontal: 20, paddingTop: 18, paddingBottom: 8 },
-  heading: { paddingBottom: 12 },
-  service: { flex: 1 },
+  heading: { paddingBottom: 12, columnGap: 12 },
+  service: { flexGrow: 1, flexShrink: 1 },
   centred: { textAlign: 'center' },
   tear: { overflow: 'hidden' },
   notch: {

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { closeSheet, showSheet } from '@/components/sheet';
 import { TypeAhead } from '@/components/type-ahead';
-import { AirportOption } from '@/flights/form/airport-field';
+import { AirportOption } from '@/flights/form/airport-option';
 
 const MOST_SHOWN = 5;
 

@@ -49,7 +49,7 @@ export function MapScreen(): ReactNode {
   const shape = useShape();
   const map = useRef<MapHandle>(null);
   const { log, filter, shown, everyYear, model, opening } = useShownFlights();
-  const replay = useReplay(shown.flown);
+  const replay = useReplay(shown.flown, JSON.stringify(filter));
   const photos = useMapPhotos(filter);
   const empty = useRecords('photos').length === 0 && log.legs.length === 0;
   // How far up the map its panels reach.
@@ -89,7 +89,6 @@ export function MapScreen(): ReactNode {
 
   function changeFilter(change: FlightFilter): void {
     photos.closeGroup();
-    replay.stop();
     router.setParams(change);
   }
 

@@ -9,12 +9,13 @@ import { MapPanel } from '@/components/map/map-panel';
 import { useUnits } from '@/data/units';
 import { FlightRow } from '@/flights/flight-row';
 import { countFlights, describeRoute } from '@/flights/descriptions';
+import { useIsAtLeast } from '@/theme/layout';
 import { CORNERS } from '@/theme/tokens';
 
 const ROW_HEIGHT = 84;
 const SHORT_SCREEN = 700;
 /** The most of the window's height that the flights take. */
-const LIST_SHARE = { short: 0.18, tall: 0.25 };
+const LIST_SHARE = { short: 0.18, tall: 0.25, wide: 0.5 };
 
 type Heading = { title: string; subtitle: string; dates?: string };
 
@@ -41,6 +42,7 @@ type Props = { selection: Selection; legs: Leg[]; log: Log; onClose: () => void 
 /** The flights of the chosen route or airport, the latest first. */
 export function SelectionPanel({ selection, legs, log, onClose }: Props): ReactNode {
   const units = useUnits();
+  const wide = useIsAtLeast('tablet');
   const { height, fontScale } = useWindowDimensions();
   const { title, subtitle, dates }: Heading =
     selection.kind === 'airport' ? describeAirport(selection.id, legs, log) : describeRoute(legs, log.today, units);
@@ -52,7 +54,7 @@ export function SelectionPanel({ selection, legs, log, onClose }: Props): ReactN
           {
             height: Math.min(
               legs.length * ROW_HEIGHT * fontScale,
-              height * LIST_SHARE[height < SHORT_SCREEN ? 'short' : 'tall'],
+              height * LIST_SHARE[wide ? 'wide' : height < SHORT_SCREEN ? 'short' : 'tall'],
             ),
           },
         ]}

@@ -7,10 +7,10 @@ import { StyleSheet } from 'react-native';
 import { Figures } from '@/components/figures';
 import { Glass } from '@/components/glass';
 import { IconButton } from '@/components/icon-button';
-import { useDismiss } from '@/components/map/use-dismiss';
 import { Slider } from '@/components/slider';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
+import { useDismiss } from '@/components/use-dismiss';
 import { useUnits } from '@/data/units';
 import { CORNERS } from '@/theme/tokens';
 

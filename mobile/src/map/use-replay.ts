@@ -16,9 +16,15 @@ export type Replaying = {
   stop: () => void;
 };
 
-export function useReplay(flown: Leg[]): Replaying {
+/** It stops when the `subject` changes, since a place in one history means nothing in another. */
+export function useReplay(flown: Leg[], subject: string): Replaying {
   const focused = useIsFocused();
   const [position, setPosition] = useState<{ share: number; running: boolean }>();
+  const [about, setAbout] = useState(subject);
+  if (about !== subject) {
+    setAbout(subject);
+    setPosition(undefined);
+  }
   const started = position !== undefined && flown.length > 0;
   const replay = started ? replayOf(flown) : undefined;
   const share = position?.share ?? 0;

@@ -7,7 +7,7 @@ export function askForCaption(caption: string | null, onSave: (caption: string |
   askForText({
     title: caption ? 'Edit the caption' : 'Add a caption',
     label: 'Caption',
-    placeholder: 'Fuji, out of the cloud at last',
+    example: 'Fuji, out of the cloud at last',
     initial: caption ?? '',
     confirm: 'Save caption',
     onSave: (text) => onSave(checked(photoSchema.shape.caption, text)),

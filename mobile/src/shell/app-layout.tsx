@@ -26,8 +26,8 @@ function SignedInApp(): ReactNode {
       {wide && <Sidebar />}
       <WithBanner>
         <AppStack />
+        <ToastHost />
       </WithBanner>
-      <ToastHost />
       <SheetHost />
     </Row>
   );

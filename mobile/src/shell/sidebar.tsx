@@ -1,5 +1,5 @@
-import { router, usePathname } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type Href, router, useGlobalSearchParams, usePathname } from 'expo-router';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -42,6 +42,10 @@ export function Sidebar(): ReactNode {
   const here = sections.find(({ href }) => href === `/${path.split('/')[1]}`)?.route;
   const [current, setCurrent] = useState(here ?? homeOf(path));
   if (here && here !== current) setCurrent(here);
+  // Each section keeps its filter, as it does behind the tab bar.
+  const params = useGlobalSearchParams();
+  const filters = useRef<Record<string, typeof params>>({});
+  useEffect(() => void (filters.current[path] = params), [path, params]);
 
   return (
     <Column role="navigation" gap={16} style={[styles.side, full ? styles.full : styles.rail]}>
@@ -54,14 +58,14 @@ export function Sidebar(): ReactNode {
       ) : (
         <IconButton kind="filled" icon="plus" label="Add flight" onPress={addFlight} />
       )}
-      <Column grow gap={4} role="tablist" aria-orientation="vertical">
+      <Column gap={4} role="tablist" aria-orientation="vertical" style={styles.sections}>
         {sections.map((section) => (
           <SectionLink
             key={section.route}
             section={section}
             current={section.route === current}
             labelSize={full ? 'body' : undefined}
-            onPress={() => openTab(section.href)}
+            onPress={() => openTab({ pathname: section.href, params: filters.current[section.href] } as Href)}
             style={[styles.item, section.route === current && styles.current]}
             activeStyle={section.route !== current && styles.hovered}
           />
@@ -96,7 +100,9 @@ export function Sidebar(): ReactNode {
 }
 
 const useStyles = themedStyles((colours) => ({
+  sections: { flexGrow: 1 },
   side: {
+    overflowY: 'auto',
     paddingTop: 20,
     paddingBottom: 16,
     borderRightWidth: 1,

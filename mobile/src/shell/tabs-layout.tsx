@@ -21,7 +21,9 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           section={section}
           current={state.routes[state.index].name === section.route}
           labelSize="tag"
-          onPress={() => navigation.navigate(section.route)}
+          onPress={() =>
+            navigation.navigate(section.route, state.routes.find(({ name }) => name === section.route)?.params)
+          }
           style={styles.tab}
         />
       ))}
@@ -32,7 +34,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 export function TabsLayout(): ReactNode {
   return (
     <Tabs
-      backBehavior="history"
+      backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <Page>{children}</Page>}
       tabBar={(props) => <TabBar {...props} />}

@@ -2,12 +2,12 @@ import type { Leg, Log } from '@godwit/core/flights';
 import { formatCount, formatDistance, joinDetails } from '@godwit/core/format';
 import type { Units } from '@godwit/core/records';
 import { firstsOf, type TimelineRow, type YearRow } from '@godwit/core/timeline';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { NOT_ANCHORED } from '@/components/card-list';
 import { Icon } from '@/components/icon';
+import { List } from '@/components/list';
 import { showMenu } from '@/components/menu';
 import { columnStyle } from '@/components/screen';
 import { Column } from '@/components/stack';
@@ -92,7 +92,7 @@ export function TimelineList({ log: { flown, today }, rows, topKey, selectedId, 
 
   return (
     <Column grow>
-      <FlashList
+      <List
         ref={list}
         testID="timeline"
         data={rows}
@@ -103,7 +103,6 @@ export function TimelineList({ log: { flown, today }, rows, topKey, selectedId, 
         onViewableItemsChanged={({ viewableItems: [top] }) =>
           setStuck(top?.index && top.item?.kind !== 'year' ? top.item?.period : undefined)
         }
-        maintainVisibleContentPosition={NOT_ANCHORED}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
         contentContainerStyle={styles.content}

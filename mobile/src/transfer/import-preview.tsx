@@ -1,15 +1,15 @@
 import { formatCount } from '@godwit/core/format';
 import { type Answers, planImport } from '@godwit/core/import';
-import { FlashList } from '@shopify/flash-list';
 import { router, useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '@/components/action-bar';
 import { Button } from '@/components/button';
-import { NOT_ANCHORED } from '@/components/card-list';
 import { InnerHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
+import { useLeaveGuard } from '@/components/leave-guard';
+import { List } from '@/components/list';
 import { goBack } from '@/components/navigation';
 import { columnStyle, Screen } from '@/components/screen';
 import { Column } from '@/components/stack';
@@ -53,6 +53,8 @@ export function ImportPreview({ reading, progress, onAnswer, onChoose }: Props):
     if (navigation.isFocused()) router.dismissTo('/');
   });
 
+  useLeaveGuard(!busy && (wanted.length > 0 || Object.keys(answers).length > 0));
+
   // The comparison stands still while saving, or the file would be matched against itself.
   const flights = useRecords('flights');
   const [compared, setCompared] = useState(flights);
@@ -83,13 +85,12 @@ export function ImportPreview({ reading, progress, onAnswer, onChoose }: Props):
   );
   return (
     <Screen scroll={false} header={header} footer={footer}>
-      <FlashList
+      <List
         // It may hold nothing to press, and the keyboard still has to scroll it.
         tabIndex={0}
         data={isOpen ? [] : reviewItemsOf(reading, plan, wanted)}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
-        maintainVisibleContentPosition={NOT_ANCHORED}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Column gap={16} style={columnStyle()}>

@@ -9,22 +9,20 @@ import { closeSheet, showSheet } from '@/components/sheet';
 import { SwitchRow } from '@/components/switch-row';
 import { Tag } from '@/components/tag';
 import { GroupLabel } from '@/components/text';
-import { AirportField } from '@/flights/form/airport-field';
+import { AirportSearch } from '@/flights/form/airport-search';
 
 import type { ReviewItem } from './review-items';
 
 function pickAirport(written: string, onPick: (id: number) => void): void {
   const likely = searchAirports(written.split(/[/(,]/)[0].slice(0, 40)).map(({ id }) => id);
-  const onChange = (id: number | null): void => {
+  const pick = (id: number): void => {
     closeSheet();
-    if (id) onPick(id);
+    onPick(id);
   };
   showSheet({
     title: `Which airport is “${written}”?`,
     detail: 'Your choice goes for every row that names it.',
-    content: (
-      <AirportField label="Airport" value={null} onChange={onChange} visits={new Map()} likely={likely} offered />
-    ),
+    content: <AirportSearch label="Airport" onPick={pick} visits={new Map()} likely={likely} offered />,
   });
 }
 

@@ -1,5 +1,7 @@
+import { formatCount } from '@godwit/core/format';
 import { tripSchema } from '@godwit/core/records';
-import { unlinkedDuring } from '@godwit/core/trips';
+import { changedFrom } from '@godwit/core/sync';
+import { daysMoved, shiftItinerary, unlinkedDuring } from '@godwit/core/trips';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -14,6 +16,7 @@ import { FieldGroup, SideBySide } from '@/components/form-layout';
 import { MissingScreen } from '@/components/missing-screen';
 import { goBack } from '@/components/navigation';
 import { Paged } from '@/components/paged';
+import { SwitchRow } from '@/components/switch-row';
 import { TextField } from '@/components/text-field';
 import { TickRow } from '@/components/tick-row';
 import { useField } from '@/components/use-field';
@@ -23,6 +26,7 @@ import { newId } from '@/device/ids';
 
 import { linking } from './actions';
 import { useDeleteTrip } from './delete-trip';
+import { useItinerary } from './itinerary/use-itinerary';
 import { flightOption } from './link-sheet';
 
 export function TripFormScreen(): ReactNode {
@@ -40,11 +44,19 @@ export function TripFormScreen(): ReactNode {
   const start = useField(form.control, 'startDate');
   const end = useField(form.control, 'endDate');
   const offered = edited ? [] : unlinkedDuring(log, { startDate: start.value, endDate: end.value });
+  const itinerary = useItinerary(edited?.id ?? '');
+  const [takesPlans, setTakesPlans] = useState(true);
+  const days = edited ? daysMoved(edited, { startDate: start.value, endDate: end.value }) : 0;
+  const shifts = days === 0 ? [] : shiftItinerary(itinerary, days);
 
   async function save({ name, startDate, endDate }: z.output<typeof tripSchema>): Promise<void> {
     const id = edited?.id ?? newId();
     const legs = offered.filter(({ flight }) => !leftOut[flight.id]);
-    await saveAll([{ entity: 'trips', record: { id, name, startDate, endDate } }, ...linking(legs, id)]);
+    await saveAll([
+      { entity: 'trips', record: { ...changedFrom(edited, { name, startDate, endDate }), id } },
+      ...linking(legs, id),
+      ...(takesPlans ? shifts : []),
+    ]);
     if (edited) goBack(`/trips/${id}`);
     else router.replace(`/trips/${id}`);
   }
@@ -64,11 +76,21 @@ export function TripFormScreen(): ReactNode {
       }
     >
       <FieldGroup title="Trip" detail="What it’s called, and when">
-        <TextField label="Name" placeholder="Autumn in Japan" autoFocus={!edited} {...nameField} />
+        <TextField label="Name" example="Autumn in Japan" autoFocus={!edited} {...nameField} />
         <SideBySide least={200}>
           <DateField label="Starts" near={end.value} {...start} />
           <DateField label="Ends" near={start.value} {...end} />
         </SideBySide>
+        <RowGroup>
+          {shifts.length > 0 && (
+            <SwitchRow
+              title="Move the itinerary too"
+              detail={`Its stops and attractions go ${formatCount(Math.abs(days), 'day')} ${days > 0 ? 'later' : 'earlier'}. Flights stay as they are.`}
+              value={takesPlans}
+              onChange={setTakesPlans}
+            />
+          )}
+        </RowGroup>
       </FieldGroup>
       {offered.length > 0 && (
         <FieldGroup title="Flights" detail="From your log">

@@ -48,6 +48,7 @@ function CanvasMap({
 }: SizedMapProps): ReactNode {
   const palette = useColours();
   const canvas = useRef<HTMLCanvasElement>(null);
+  const surface = useRef<HTMLDivElement>(null);
   const pinLayer = useRef<HTMLDivElement>(null);
   const steering = useRef<Steering>(undefined);
   const [atRest, setAtRest] = useState(() => frame(focus, size, shape, inset));
@@ -77,7 +78,7 @@ function CanvasMap({
   const framed = useEffectEvent(() => frame(focus, size, shape, inset));
 
   useEffect(() => {
-    const steered = steerMap(still ? null : canvas.current, framed(), {
+    const steered = steerMap(still ? null : surface.current, framed(), {
       draw: (view, draft) => draw(view, draft),
       onRest: (view, byHand) => onRest(view, byHand),
     });
@@ -109,7 +110,8 @@ function CanvasMap({
     steering.current && pick(model, steering.current.view(), pointer(nativeEvent, canvas.current));
 
   return (
-    <>
+    // Gestures are taken here and not on the canvas, so that a finger that lands on a pin moves the map too.
+    <div ref={surface} style={{ ...size, display: 'flex', flex: 'none', touchAction: still ? undefined : 'none' }}>
       <canvas
         ref={canvas}
         role="img"
@@ -125,7 +127,6 @@ function CanvasMap({
           ...size,
           flex: 'none',
           cursor: still ? undefined : 'grab',
-          touchAction: still ? undefined : 'none',
           outlineOffset: -2,
         }}
       />
@@ -139,7 +140,7 @@ function CanvasMap({
         ))}
       </div>
       {!still && <ScaleBar view={atRest} inset={inset} cities={detail?.cities} />}
-    </>
+    </div>
   );
 }
 

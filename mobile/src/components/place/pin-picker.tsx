@@ -4,13 +4,13 @@ import { formatPoint, type NamedPoint, nameOfPoint } from '@godwit/core/trips';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Button } from '../button';
 import { Chip, ChipStrip } from '../chips';
 import { MapView } from '../map/map-view';
 import type { MapHandle } from '../map/map-view.types';
 import { MAP_CORNER, ZoomButtons } from '../map/zoom-buttons';
+import { Answers } from '../questions';
 import { closeSheet, showSheet } from '../sheet';
-import { Column, Row } from '../stack';
+import { Column } from '../stack';
 import { Text } from '../text';
 import { attempt } from '../toast';
 import { CentrePin } from './centre-pin';
@@ -63,7 +63,7 @@ function PinPicker({ start, places = [], onDrop }: Props): ReactNode {
           ))}
         </ChipStrip>
       )}
-      <MapBox height={clamp(height - CONTROLS_HEIGHT, 180, 340)}>
+      <MapBox height={clamp(height - CONTROLS_HEIGHT, 128, 340)}>
         <MapView
           ref={map}
           label="Map. Move it until the pin is in the right place"
@@ -75,29 +75,22 @@ function PinPicker({ start, places = [], onDrop }: Props): ReactNode {
         <CentrePin size={PIN_SIZE} />
         <ZoomButtons style={MAP_CORNER} onZoom={(ratio) => map.current?.zoomBy(ratio)} />
       </MapBox>
-      <Row wrap gap={12}>
-        <Column style={styles.where} aria-live="polite">
-          <Text size="label" weight={600} numberOfLines={1}>
-            {point ? (nameOfPoint(cities, point) ?? 'This spot') : 'No place yet'}
-          </Text>
-          <Text size="detail" colour="secondary">
-            {point ? formatPoint(point) : 'Move the map under the pin.'}
-          </Text>
-        </Column>
-        <Button label="Drop pin" disabled={!point} style={styles.drop} onPress={() => point && drop(point)} />
-      </Row>
+      <Column aria-live="polite">
+        <Text size="label" weight={600} numberOfLines={1}>
+          {point ? (nameOfPoint(cities, point) ?? 'This spot') : 'No place yet'}
+        </Text>
+        <Text size="detail" colour="secondary">
+          {point ? formatPoint(point) : 'Move the map under the pin.'}
+        </Text>
+      </Column>
+      <Answers confirm="Drop pin" disabled={!point} onConfirm={() => point && drop(point)} />
     </Column>
   );
 }
 
 /** Asks where something is. The pin stays still while the map moves under it. */
 export function askForPin({ title, ...picker }: Props & { title: string }): void {
-  showSheet({ title, content: <PinPicker {...picker} /> });
+  showSheet({ title, closeLabel: null, content: <PinPicker {...picker} /> });
 }
 
-const styles = StyleSheet.create({
-  picker: { outlineWidth: 0 },
-  // Where the coordinates and the button don't fit on one line, the button goes beneath and fills its own.
-  where: { flexGrow: 100, flexShrink: 1, flexBasis: 176 },
-  drop: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ picker: { outlineWidth: 0 } });

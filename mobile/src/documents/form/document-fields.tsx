@@ -24,7 +24,7 @@ export function DocumentFields({ control, attachment }: Props): ReactNode {
     <>
       <FieldGroup title="Document" detail="The file is encrypted, and kept for offline use.">
         <ChoiceField {...type} label="Type" options={TYPE_NAMES as Record<DocumentType, string>} />
-        <TextField {...useField(control, 'title')} label="Title" placeholder={words.examples.title} />
+        <TextField {...useField(control, 'title')} label="Title" example={words.examples.title} />
         {attachment}
       </FieldGroup>
       <FieldGroup title="Details" detail="Godwit flags it 30 days before it ends.">
@@ -32,7 +32,7 @@ export function DocumentFields({ control, attachment }: Props): ReactNode {
           {...useField(control, 'reference')}
           label={words.reference}
           optional
-          placeholder={words.examples.reference}
+          example={words.examples.reference}
           autoCapitalize="characters"
           autoCorrect={false}
         />
@@ -40,7 +40,7 @@ export function DocumentFields({ control, attachment }: Props): ReactNode {
           {...useField(control, 'provider')}
           label={words.provider}
           optional
-          placeholder={words.examples.provider}
+          example={words.examples.provider}
           autoCapitalize="words"
         />
         <SideBySide least={200}>
@@ -53,7 +53,7 @@ export function DocumentFields({ control, attachment }: Props): ReactNode {
           label="Notes"
           optional
           multiline
-          placeholder="Emergency line: +44 20 7946 0123"
+          example="Emergency line: +44 20 7946 0123"
         />
       </FieldGroup>
     </>

@@ -1,18 +1,19 @@
 import { DOCUMENT_TYPES } from '@godwit/core/records';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
 import { Form } from '@/components/form';
 import { MissingScreen } from '@/components/missing-screen';
-import { goBack } from '@/components/navigation';
+import { goBack, useLeaveDeleted } from '@/components/navigation';
 import { showToast } from '@/components/toast';
 import { useField } from '@/components/use-field';
 import { useData } from '@/data/context';
 
 import { deleteDocument } from '../actions';
 import { LockGate } from '../lock/lock-gate';
+import { useLockState } from '../lock/lock-state';
 import { AttachmentField } from './attachment-field';
 import { DocumentFields } from './document-fields';
 import { type CheckedDraft, draftOf, draftSchema, saveDraft } from './draft';
@@ -22,7 +23,7 @@ type Params = { id?: string; tripId?: string; type?: string };
 
 export function DocumentFormScreen(): ReactNode {
   const params = useLocalSearchParams<Params>();
-  const navigation = useNavigation();
+  const leaveDeleted = useLeaveDeleted('documents/[id]', '/documents');
   const data = useData();
   const [edited] = useState(() => data.engine.find('documents', params.id ?? ''));
   const [preparing, setPreparing] = useState(false);
@@ -32,6 +33,9 @@ export function DocumentFormScreen(): ReactNode {
   // Held outside the gate, so that what has been typed is still there after the lock has closed and been opened.
   const form = useForm({ defaultValues: draftOf(edited ?? { tripId, type }), resolver: zodResolver(draftSchema) });
   const attachmentField = useField(form.control, 'attachment');
+  const { isDirty } = useFormState({ control: form.control });
+  // A document can be added without unlocking. Any other form hides when the lock closes.
+  const [gated] = useState(!useLockState().locked || edited !== undefined);
 
   async function save(draft: CheckedDraft): Promise<void> {
     await saveDraft(data, draft, edited);
@@ -40,11 +44,7 @@ export function DocumentFormScreen(): ReactNode {
   }
 
   async function remove(): Promise<void> {
-    if (!edited || !(await deleteDocument(data, edited))) return;
-    const behind = navigation.getState()?.routes.slice(0, -1) ?? [];
-    if (behind.at(-1)?.name !== 'documents/[id]') goBack('/documents');
-    else if (behind.length > 1) router.dismiss(2);
-    else router.dismissTo('/documents');
+    if (edited && (await deleteDocument(data, edited))) leaveDeleted();
   }
 
   if (params.id && !edited) return <MissingScreen noun="document" />;
@@ -54,6 +54,7 @@ export function DocumentFormScreen(): ReactNode {
       title={edited ? 'Edit document' : 'Add document'}
       saveLabel="Save document"
       disabled={preparing}
+      unsaved={preparing}
       onSave={save}
       remove={edited && { label: 'Delete document', onPress: remove }}
     >
@@ -63,6 +64,10 @@ export function DocumentFormScreen(): ReactNode {
       />
     </Form>
   );
-  // A new document holds nothing that its writer doesn't already know.
-  return edited ? <LockGate title={edited.title}>{screen}</LockGate> : screen;
+  if (!gated) return screen;
+  return (
+    <LockGate title={edited?.title ?? 'Add document'} unsaved={isDirty}>
+      {screen}
+    </LockGate>
+  );
 }

@@ -1,4 +1,5 @@
 import { DOCUMENT_TYPES, documentSchema, type TravelDocument } from '@godwit/core/records';
+import { changedFrom } from '@godwit/core/sync';
 import { z } from 'zod';
 
 import type { Data } from '@/data/open-data';
@@ -29,7 +30,7 @@ export function draftOf(document: Partial<TravelDocument>): Draft {
 export function saveDraft({ engine, files, save }: Data, draft: CheckedDraft, edited?: TravelDocument): Promise<void> {
   // The form has no file fields of its own, so the schema's defaults for them must not reach the record.
   const { attachment, fileId, fileName, fileVersion, ...typed } = draft;
-  const record = { ...typed, id: edited?.id ?? newId() };
+  const record = { ...changedFrom(edited, typed), id: edited?.id ?? newId() };
   const refiled = { ...record, fileVersion: (engine.find('documents', record.id)?.fileVersion ?? 0) + 1 };
   if (attachment?.read)
     return files.save('documents', { ...refiled, fileName: attachment.name }, { file: attachment.read() });

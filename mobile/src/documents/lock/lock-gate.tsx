@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { InnerHeader } from '@/components/header';
+import { useLeaveGuard } from '@/components/leave-guard';
 import { goBack } from '@/components/navigation';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -15,7 +16,14 @@ import { ownerCheck } from '@/device/owner-check';
 import { resetLock, unlock } from './lock-actions';
 import { useDeviceLocks, useLockState } from './lock-state';
 
-function LockedScreen({ title }: { title: string }): ReactNode {
+type Props = {
+  title: string;
+  /** Whether a form behind the gate holds changes. */
+  unsaved?: boolean;
+};
+
+function LockedScreen({ title, unsaved = false }: Props): ReactNode {
+  useLeaveGuard(unsaved);
   const user = useProfile();
   const focused = useIsFocused();
   const { credential, passcode } = useDeviceLocks(({ byUser }) => byUser[user.id]) ?? {};
@@ -46,6 +54,6 @@ function LockedScreen({ title }: { title: string }): ReactNode {
 }
 
 /** Every screen that shows a document's reference, notes or file sits inside this. While locked, they are not mounted. */
-export function LockGate({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  return useLockState().locked ? <LockedScreen title={title} /> : children;
+export function LockGate({ children, ...props }: Props & { children: ReactNode }): ReactNode {
+  return useLockState().locked ? <LockedScreen {...props} /> : children;
 }

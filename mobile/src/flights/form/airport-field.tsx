@@ -1,83 +1,41 @@
-import { formatCount, joinDetails } from '@godwit/core/format';
-import { type Airport, airportById, countryName, searchAirports, shortAirportName } from '@godwit/core/reference';
+import { airportById } from '@godwit/core/reference';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { type Bound, Field } from '@/components/field';
-import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { TypeAhead } from '@/components/type-ahead';
 import { themedStyles } from '@/theme/theme';
 import { CORNERS } from '@/theme/tokens';
 
-const MOST_OFFERED = 4;
-const MOST_FOUND = 6;
+import { AirportName } from './airport-option';
+import { type AirportChoices, AirportSearch } from './airport-search';
 
-function AirportName({ airport }: { airport: Airport }): ReactNode {
-  const place = [airport.city, countryName(airport.country)].filter(Boolean).join(', ');
-  return (
-    <Column grow>
-      <Text size="label" weight={600} numberOfLines={1}>
-        {shortAirportName(airport)}
-      </Text>
-      <Text size="detail" colour="secondary" numberOfLines={1}>
-        {joinDetails(airport.weight === 0 && airport.iata && 'Closed', place)}
-      </Text>
-    </Column>
-  );
-}
+type Props = Bound<number | null> & AirportChoices & { label: string };
 
-export function AirportOption({ airport, visits }: { airport: Airport; visits: number | undefined }): ReactNode {
-  return (
-    <>
-      <Text weight="mono" colour="primary" style={useStyles().code}>
-        {airport.code}
-      </Text>
-      <AirportName airport={airport} />
-      {Boolean(visits) && (
-        <Text size="detail" colour="secondary">
-          {formatCount(visits ?? 0, 'visit')}
-        </Text>
-      )}
-    </>
-  );
-}
-
-type Props = Bound<number | null> & {
-  label: string;
-  visits: ReadonlyMap<number, number>;
-  /** The ids to offer before anything is typed, the likeliest first. */
-  likely: number[];
-  /** Shows them without waiting for the focus. */
-  offered: boolean;
-  autoFocus?: boolean;
-};
-
-export function AirportField({
-  label,
-  value,
-  onChange,
-  error,
-  onMount,
-  visits,
-  likely,
-  offered,
-  autoFocus,
-}: Props): ReactNode {
+/** A chosen airport is a card, which opens the search again. The airport stays until something else is typed. */
+export function AirportField({ label, value, onChange, error, onMount, autoFocus, ...choices }: Props): ReactNode {
   const styles = useStyles();
-  const [typed, setTyped] = useState('');
-  const [changing, setChanging] = useState(false);
+  // While searching: the airport that was there before, and the value that the typing has given since.
+  const [search, setSearch] = useState<{ before: number | null; now: number | null }>();
   const card = useRef<View>(null);
-  const justPicked = useRef(false);
+  const refocus = useRef(false);
+  const searching = value === null || value === search?.now;
 
   // The text box has gone, so the card takes the focus and Tab carries on from here.
   useEffect(() => {
-    if (justPicked.current && process.env.EXPO_OS === 'web') card.current?.focus();
-    justPicked.current = false;
-  }, [value]);
+    if (searching) return;
+    if (refocus.current && process.env.EXPO_OS === 'web') card.current?.focus();
+    refocus.current = false;
+  }, [searching]);
 
-  if (value !== null) {
+  function choose(id: number): void {
+    refocus.current = true;
+    setSearch(undefined);
+    onChange(id);
+  }
+
+  if (!searching) {
     const airport = airportById(value);
     return (
       <Field label={label} error={error}>
@@ -89,10 +47,7 @@ export function AirportField({
           aria-label={`${label}: ${airport.code}, ${airport.name}. Change`}
           shrink={0.98}
           style={[styles.chosen, error !== undefined && styles.wrong]}
-          onPress={() => {
-            setChanging(true);
-            onChange(null);
-          }}
+          onPress={() => setSearch({ before: value, now: value })}
         >
           <View style={styles.badge}>
             <Text size="label" weight="mono" colour="primaryDeep">
@@ -108,36 +63,27 @@ export function AirportField({
     );
   }
 
-  const options = typed.trim()
-    ? searchAirports(typed, { visits, limit: MOST_FOUND })
-    : likely.slice(0, MOST_OFFERED).map(airportById);
+  const before = search?.before ?? null;
   return (
-    <TypeAhead
+    <AirportSearch
+      {...choices}
       label={label}
-      placeholder="City, airport or code"
-      value={typed}
-      onChange={setTyped}
-      onMount={onMount}
       error={error}
-      hint={
-        typed.trim() && options.length === 0 ? 'No airport matches that. Try its city or three-letter code.' : undefined
-      }
-      autoFocus={autoFocus || changing}
-      autoCapitalize="none"
-      offered={offered || typed !== ''}
-      options={options}
-      renderOption={(airport) => <AirportOption airport={airport} visits={visits.get(airport.id)} />}
-      onPick={({ id }) => {
-        justPicked.current = true;
-        setTyped('');
-        onChange(id);
+      onMount={onMount}
+      autoFocus={autoFocus || before !== null}
+      onPick={choose}
+      onType={(typed, coded) => {
+        const now = typed.trim() ? (coded?.id ?? null) : before;
+        setSearch({ before, now });
+        if (now !== value) onChange(now);
       }}
+      onLeave={() => setSearch(undefined)}
+      onCancel={before === null ? undefined : () => choose(before)}
     />
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  code: { minWidth: 40 },
   chosen: {
     minHeight: 58,
     paddingHorizontal: 12,

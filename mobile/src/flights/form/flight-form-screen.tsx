@@ -1,7 +1,8 @@
 import { type Draft, draftOf, FOLLOW_UPS, followUpDraft, inputOf, legOf, newDraft } from '@godwit/core/flights';
 import { type FlightFields, flightSchemaFor, measureFlight } from '@godwit/core/records';
+import { changedFrom } from '@godwit/core/sync';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -9,7 +10,7 @@ import { z } from 'zod';
 import { Form } from '@/components/form';
 import { IconButton } from '@/components/icon-button';
 import { MissingScreen } from '@/components/missing-screen';
-import { goBack } from '@/components/navigation';
+import { goBack, useLeaveDeleted } from '@/components/navigation';
 import { Notice } from '@/components/notice';
 import { useData } from '@/data/context';
 import { useLogAsOpened } from '@/data/log';
@@ -28,7 +29,7 @@ type Params = { id?: string; kind?: string; after?: string; tripId?: string };
 
 export function FlightFormScreen(): ReactNode {
   const params = useLocalSearchParams<Params>();
-  const navigation = useNavigation();
+  const leaveDeleted = useLeaveDeleted('flights/[id]', '/timeline');
   const data = useData();
   const log = useLogAsOpened();
   const { today } = log;
@@ -59,11 +60,9 @@ export function FlightFormScreen(): ReactNode {
     setPass({ legs, index });
   }
 
-  const isOverItsDetails = (): boolean => navigation.getState()?.routes.at(-2)?.name === 'flights/[id]';
-
   async function save(fields: FlightFields): Promise<void> {
     const id = edited?.id ?? newId();
-    await data.save('flights', { ...measureFlight(fields), id });
+    await data.save('flights', { ...changedFrom(edited, measureFlight(fields)), id });
     if (hasNextLeg) showLeg(pass.legs, pass.index + 1);
     else if (edited) goBack(`/flights/${id}`);
     else router.replace(`/flights/${id}`);
@@ -71,8 +70,7 @@ export function FlightFormScreen(): ReactNode {
 
   async function remove(): Promise<void> {
     if (!edited || !(await deleteFlight(data, legOf(edited)))) return;
-    if (isOverItsDetails()) router.dismissTo('/timeline');
-    else goBack('/timeline');
+    leaveDeleted();
   }
 
   if (params.id && !edited) return <MissingScreen noun="flight" />;
@@ -102,7 +100,7 @@ export function FlightFormScreen(): ReactNode {
           message={`${pass.legs.length > 1 ? `Leg ${pass.index + 1} of ${pass.legs.length}` : 'Filled in'} from your pass. Passes don’t give the year, so check the date.`}
         />
       )}
-      <RouteFields form={form} log={log} />
+      <RouteFields form={form} log={log} editedId={edited?.id} />
       <ScheduleFields form={form} log={log} />
       <OnBoardFields form={form} />
     </Form>

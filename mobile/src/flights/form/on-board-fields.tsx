@@ -44,7 +44,7 @@ export function OnBoardFields({ form }: { form: DraftForm }): ReactNode {
           <TextField
             label="Seat"
             optional
-            placeholder="22K"
+            example="22K"
             autoCapitalize="characters"
             autoCorrect={false}
             {...useField(control, 'seat')}
@@ -52,7 +52,7 @@ export function OnBoardFields({ form }: { form: DraftForm }): ReactNode {
           <TextField
             label="Registration"
             optional
-            placeholder="G-STBA"
+            example="G-STBA"
             autoCapitalize="characters"
             autoCorrect={false}
             {...useField(control, 'registration')}
@@ -69,7 +69,7 @@ export function OnBoardFields({ form }: { form: DraftForm }): ReactNode {
           label="Aircraft"
           optional
           freeText
-          placeholder="Boeing 777-300ER"
+          example="Boeing 777-300ER"
           {...aircraft}
           options={searchAircraft(aircraft.value ?? '')}
           onPick={({ name }) => aircraft.onChange(name)}
@@ -101,7 +101,7 @@ export function OnBoardFields({ form }: { form: DraftForm }): ReactNode {
           label="Notes"
           optional
           multiline
-          placeholder="Clear skies over Newfoundland."
+          example="Clear skies over Newfoundland."
           {...useField(control, 'notes')}
         />
       </FieldGroup>

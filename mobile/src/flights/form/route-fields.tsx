@@ -9,11 +9,12 @@ import { useIsWideBrowser } from '@/theme/layout';
 
 import { AirportField } from './airport-field';
 import { type DraftForm, fill } from './draft-form';
+import { LoggedAlready } from './logged-already';
 
 // Long enough for the form to be on screen first, and shorter than anyone takes to reach a key.
 const PREPARE_AFTER_MS = 100;
 
-export function RouteFields({ form, log }: { form: DraftForm; log: Log }): ReactNode {
+export function RouteFields({ form, log, editedId }: { form: DraftForm; log: Log; editedId?: string }): ReactNode {
   const date = useField(form.control, 'date');
   const from = useField(form.control, 'fromAirportId');
   const to = useField(form.control, 'toAirportId');
@@ -44,7 +45,7 @@ export function RouteFields({ form, log }: { form: DraftForm; log: Log }): React
         {...from}
         onChange={setEnd('fromAirportId')}
         visits={visits}
-        likely={from.value ? [] : likelyAirports(log, to.value)}
+        likely={likelyAirports(log, to.value)}
         offered
         autoFocus={hasKeys}
       />
@@ -53,10 +54,11 @@ export function RouteFields({ form, log }: { form: DraftForm; log: Log }): React
         {...to}
         onChange={setEnd('toAirportId')}
         visits={visits}
-        likely={to.value ? [] : likelyAirports(log, from.value)}
+        likely={likelyAirports(log, from.value)}
         offered={from.value !== null}
         autoFocus={hasKeys && from.value !== null}
       />
+      <LoggedAlready form={form} log={log} editedId={editedId} />
     </FieldGroup>
   );
 }

@@ -1,4 +1,4 @@
-import { flownBefore, type Log, routeLabel, scheduleOf, serviceLabel } from '@godwit/core/flights';
+import { flownBefore, type Log, routeLabel, serviceLabel } from '@godwit/core/flights';
 import { joinDetails } from '@godwit/core/format';
 import { airlineOfFlightNumber, countryName, fold, searchAirlines } from '@godwit/core/reference';
 import type { ReactNode } from 'react';
@@ -20,12 +20,13 @@ import { DurationWarning } from './measures';
 type Props = { form: DraftForm; log: Log };
 
 function FlownBefore({ form, log }: Props): ReactNode {
-  const leg = flownBefore(log, useWatch({ control: form.control }));
-  if (!leg) return null;
+  const draft = useWatch({ control: form.control });
+  // Until the person touches it, From is only a guess: where they last landed.
+  const guessed = !draft.toAirportId && draft.fromAirportId === form.formState.defaultValues?.fromAirportId;
+  const before = flownBefore(log, guessed ? { ...draft, fromAirportId: null } : draft);
+  if (!before) return null;
+  const { leg, fills } = before;
   const { depLocal, arrLocal, aircraft } = leg.flight;
-  const known = Object.entries(scheduleOf(leg)).filter(
-    ([field, value]) => value || (field === 'airlineId' && leg.airline),
-  );
   return (
     <RowGroup>
       <ListRow
@@ -38,7 +39,7 @@ function FlownBefore({ form, log }: Props): ReactNode {
             Fill in
           </Text>
         }
-        onPress={() => fill(form, Object.fromEntries(known))}
+        onPress={() => fill(form, fills)}
       />
     </RowGroup>
   );
@@ -74,7 +75,7 @@ export function ScheduleFields({ form, log }: Props): ReactNode {
       <TextField
         label="Flight number"
         optional
-        placeholder="BA117"
+        example="BA117"
         autoCapitalize="characters"
         autoCorrect={false}
         {...number}
@@ -85,7 +86,7 @@ export function ScheduleFields({ form, log }: Props): ReactNode {
         label="Airline"
         optional
         freeText
-        placeholder="British Airways"
+        example="British Airways"
         {...airline}
         onChange={typeAirline}
         options={searchAirlines(airline.value ?? '', flown)}
@@ -107,8 +108,8 @@ export function ScheduleFields({ form, log }: Props): ReactNode {
         )}
       />
       <SideBySide>
-        <TimeField label="Departs" optional placeholder="08:25" {...departs} />
-        <TimeField label="Arrives" optional placeholder="11:20" {...arrives} />
+        <TimeField label="Departs" optional example="08:25" {...departs} />
+        <TimeField label="Arrives" optional example="11:20" {...arrives} />
       </SideBySide>
       <DurationWarning form={form} today={log.today} />
     </FieldGroup>

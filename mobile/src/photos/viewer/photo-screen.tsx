@@ -11,6 +11,7 @@ import { Sized } from '@/components/map/sized';
 import { MissingScreen } from '@/components/missing-screen';
 import { goBack } from '@/components/navigation';
 import { Stage } from '@/components/stage/stage';
+import { useDismiss } from '@/components/use-dismiss';
 import { useData } from '@/data/context';
 import { useOpenRecord, useRecord } from '@/data/records';
 import { themedStyles } from '@/theme/theme';
@@ -39,6 +40,7 @@ function PhotoViewer({ photo }: { photo: Photo }): ReactNode {
   const show = (next: Photo | undefined): void => next && router.setParams({ id: next.id });
   const step = (by: number): void => show(album[index + by]);
   const leave = (): void => goBack(trip ? `/trips/${trip.id}/photos` : '/');
+  useDismiss(true, leave);
   const moveOn = (): void => (album.length > 1 ? show(album[index + 1] ?? album[index - 1]) : leave());
   const pages = [index - 1, index, index + 1]
     .filter((place) => place in album)

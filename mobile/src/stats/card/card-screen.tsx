@@ -47,7 +47,7 @@ export function CardScreen(): ReactNode {
     </ActionBar>
   );
   return (
-    <Screen header={header} footer={footer} contentStyle={styles.content}>
+    <Screen width="page" header={header} footer={footer} contentStyle={styles.content}>
       <YearChips years={years} year={year} />
       <View style={styles.frame}>
         <View accessible role="img" aria-label={artwork.label} style={styles.picture}>

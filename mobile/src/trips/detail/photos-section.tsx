@@ -1,13 +1,12 @@
 import { formatCount } from '@godwit/core/format';
 import { formatTakenAt, inTakenOrder } from '@godwit/core/photos';
 import { inTrip, isDuring } from '@godwit/core/trips';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
-import { NOT_ANCHORED } from '@/components/card-list';
+import { List } from '@/components/list';
 import { columnStyle } from '@/components/screen';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
@@ -75,7 +74,7 @@ export function PhotosSection(): ReactNode {
   );
   return (
     <Column grow style={[columnStyle(desktop ? 'page' : 'content'), styles.unpadded]}>
-      <FlashList
+      <List
         testID="photo-grid"
         data={photos}
         drawDistance={DRAWN_AHEAD}
@@ -90,7 +89,6 @@ export function PhotosSection(): ReactNode {
             link={inTrip(all, null).length > 0 && { label: 'Link photos from your map', onPress: link }}
           />
         }
-        maintainVisibleContentPosition={NOT_ANCHORED}
         contentContainerStyle={styles.content}
         {...refresh}
       />

@@ -1,5 +1,5 @@
 import { formatCount } from '@godwit/core/format';
-import type { Attraction, Stop } from '@godwit/core/records';
+import { type Attraction, RefusedError, RULES, type Stop } from '@godwit/core/records';
 import { atStop } from '@godwit/core/trips';
 import { router } from 'expo-router';
 
@@ -39,4 +39,10 @@ export async function deleteStop({ engine, remove }: Data, { id, city }: Stop): 
 export async function deleteAttraction({ remove, save }: Data, { id }: Attraction): Promise<void> {
   await remove('attractions', id);
   showToast('Attraction deleted', { label: 'Undo', onPress: () => save('attractions', { id }) });
+}
+
+/** A form outlasts what it adds to, if another device deletes that. Whatever it saved would then be deleted too. */
+export function refuseIfGone({ engine }: Data, entity: 'trips' | 'stops', id: string): void {
+  if (!engine.find(entity, id))
+    throw new RefusedError({ code: 'not_found', message: `This ${RULES[entity].noun} has been deleted elsewhere.` });
 }

@@ -1,5 +1,6 @@
 import type { Point } from '@godwit/core/geo';
 import { type Attraction, attractionSchema, inOrder, orderAtEnd, type Stop, type Trip } from '@godwit/core/records';
+import { changedFrom } from '@godwit/core/sync';
 import { atStop, inTrip, outsideHint, pinOf } from '@godwit/core/trips';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
@@ -19,12 +20,13 @@ import { PinField } from '@/components/place/pin-field';
 import { PlaceSearch } from '@/components/place/place-search';
 import { SwitchRow } from '@/components/switch-row';
 import { TextField } from '@/components/text-field';
+import { showToast } from '@/components/toast';
 import { useField } from '@/components/use-field';
 import { useData } from '@/data/context';
-import { useRecord, useRecords } from '@/data/records';
+import { useRecords } from '@/data/records';
 import { newId } from '@/device/ids';
 
-import { deleteAttraction } from './actions';
+import { deleteAttraction, refuseIfGone } from './actions';
 
 const BLANK = { order: 0, name: '', placeId: null, lat: null, lon: null, note: null, done: false };
 
@@ -64,10 +66,12 @@ function AttractionForm({ trip, firstStop, firstDay, edited }: Props): ReactNode
     });
 
   async function save(fields: z.output<typeof attractionSchema>): Promise<void> {
+    refuseIfGone(data, 'stops', stop.id);
     const id = edited?.id ?? newId();
     const others = atStop(data.engine.list('attractions'), stop.id);
     const order = others.find((other) => other.id === id)?.order ?? orderAtEnd(others);
-    await data.save('attractions', { ...fields, id, stopId: stop.id, order });
+    await data.save('attractions', { ...changedFrom(edited, fields), id, stopId: stop.id, order });
+    if (!edited) showToast(`${fields.name} added`);
     leave();
   }
 
@@ -81,19 +85,21 @@ function AttractionForm({ trip, firstStop, firstDay, edited }: Props): ReactNode
       remove={edited && { label: 'Delete attraction', onPress: () => deleteAttraction(data, edited).then(leave) }}
     >
       <FieldGroup title="What and when">
-        <TextField label="Name" placeholder="Fushimi Inari shrine" autoFocus={!edited} {...name} />
+        <TextField label="Name" example="Fushimi Inari shrine" autoFocus={!edited} {...name} />
         <DateField
           label="Planned day"
           optional
           near={stop.arrive ?? trip.startDate}
-          hint={outsideHint(trip, day.value)}
+          hint={outsideHint(trip, day.value, stop)}
           {...day}
         />
-        <TextField label="Note" optional multiline placeholder="Go before eight, while it’s quiet" {...note} />
+        <TextField label="Note" optional multiline example="Go before eight, while it’s quiet" {...note} />
         <RowGroup>{edited && <SwitchRow title="Done" value={done.value === true} onChange={done.onChange} />}</RowGroup>
       </FieldGroup>
       <FieldGroup title="Where" detail="A pin puts it on the trip’s map">
-        {stops.length > 1 && <PickerField label="Stop" shown={stop.city} placeholder="" onPress={chooseStop} />}
+        {stops.some(({ id }) => id !== stop.id) && (
+          <PickerField label="Stop" shown={stop.city} placeholder="" onPress={chooseStop} />
+        )}
         <PlaceSearch
           label="Place"
           optional
@@ -123,8 +129,8 @@ export function AttractionFormScreen(): ReactNode {
   const { id, stopId, day } = useLocalSearchParams<{ id?: string; stopId?: string; day?: string }>();
   const { engine } = useData();
   const [edited] = useState(() => engine.find('attractions', id ?? ''));
-  const stop = useRecord('stops', edited?.stopId ?? stopId);
-  const trip = useRecord('trips', stop?.tripId);
+  const [stop] = useState(() => engine.find('stops', edited?.stopId ?? stopId ?? ''));
+  const [trip] = useState(() => engine.find('trips', stop?.tripId ?? ''));
   if (!stop || !trip) return <MissingScreen noun={id ? 'attraction' : 'stop'} />;
   return <AttractionForm trip={trip} firstStop={stop} firstDay={day ?? null} edited={edited} />;
 }

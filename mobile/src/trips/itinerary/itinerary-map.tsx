@@ -10,12 +10,12 @@ import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { MapView } from '@/components/map/map-view';
 import type { MapHandle, MapViewProps } from '@/components/map/map-view.types';
-import { useDismiss } from '@/components/map/use-dismiss';
 import { MAP_CORNER, ZoomButtons } from '@/components/map/zoom-buttons';
 import { MapBox } from '@/components/place/mini-map';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useDismiss } from '@/components/use-dismiss';
 import { CORNERS } from '@/theme/tokens';
 
 import { editAttraction, editStop } from './actions';

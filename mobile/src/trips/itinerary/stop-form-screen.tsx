@@ -1,6 +1,7 @@
 import type { Point } from '@godwit/core/geo';
 import { orderAtEnd, type Stop, stopSchema, type Trip } from '@godwit/core/records';
 import { countryName } from '@godwit/core/reference';
+import { changedFrom } from '@godwit/core/sync';
 import { inTrip, legsInTrip, nextArrival, outsideHint, pinOf, placesOf } from '@godwit/core/trips';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
@@ -16,13 +17,14 @@ import { goBack } from '@/components/navigation';
 import { PinField } from '@/components/place/pin-field';
 import { PlaceSearch } from '@/components/place/place-search';
 import { useCities } from '@/components/place/use-cities';
+import { showToast } from '@/components/toast';
 import { useField } from '@/components/use-field';
 import { useData } from '@/data/context';
 import { useLog } from '@/data/log';
-import { useRecord, useRecords } from '@/data/records';
+import { useRecords } from '@/data/records';
 import { newId } from '@/device/ids';
 
-import { deleteStop } from './actions';
+import { deleteStop, refuseIfGone } from './actions';
 
 function StopForm({ trip, edited }: { trip: Trip; edited?: Stop }): ReactNode {
   const data = useData();
@@ -49,8 +51,10 @@ function StopForm({ trip, edited }: { trip: Trip; edited?: Stop }): ReactNode {
     country.onChange(inCountry);
   }
 
-  async function save({ order, ...fields }: z.output<typeof stopSchema>): Promise<void> {
-    await data.save('stops', edited ? { ...fields, id: edited.id } : { ...fields, id: newId(), order });
+  async function save(fields: z.output<typeof stopSchema>): Promise<void> {
+    refuseIfGone(data, 'trips', trip.id);
+    await data.save('stops', { ...changedFrom(edited, fields), id: edited?.id ?? newId() });
+    if (!edited) showToast(`${fields.city} added`);
     leave();
   }
 
@@ -66,7 +70,7 @@ function StopForm({ trip, edited }: { trip: Trip; edited?: Stop }): ReactNode {
       <FieldGroup title="Where" detail="A city, or any name with a pin">
         <PlaceSearch
           label="City or place"
-          placeholder="Kyoto"
+          example="Kyoto"
           hint={country.value || undefined}
           autoFocus={!edited}
           freeText={pin !== undefined}
@@ -106,6 +110,6 @@ export function StopFormScreen(): ReactNode {
   const { id, tripId } = useLocalSearchParams<{ id?: string; tripId?: string }>();
   const { engine } = useData();
   const [edited] = useState(() => engine.find('stops', id ?? ''));
-  const trip = useRecord('trips', edited?.tripId ?? tripId);
+  const [trip] = useState(() => engine.find('trips', edited?.tripId ?? tripId ?? ''));
   return trip ? <StopForm trip={trip} edited={edited} /> : <MissingScreen noun={id ? 'stop' : 'trip'} />;
 }

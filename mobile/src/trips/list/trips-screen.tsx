@@ -1,16 +1,15 @@
 import { formatNumber } from '@godwit/core/format';
 import type { Trip } from '@godwit/core/records';
 import { groupTrips, type Journey } from '@godwit/core/trips';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { RowGroup } from '@/components/card';
-import { NOT_ANCHORED } from '@/components/card-list';
 import { EmptyState } from '@/components/empty-state';
 import { PageHeader } from '@/components/header';
+import { List } from '@/components/list';
 import { columnStyle, Screen } from '@/components/screen';
 import { Column, Row } from '@/components/stack';
 import { GroupLabel } from '@/components/text';
@@ -131,14 +130,13 @@ export function TripsScreen(): ReactNode {
   );
   return (
     <Screen scroll={false} width={width} header={header}>
-      <FlashList
+      <List
         data={lines.flatMap((line) => line || [])}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => (
           <View style={[columnStyle(width), item.kind === 'label' ? styles.label : styles.line]}>{draw(item)}</View>
         )}
-        maintainVisibleContentPosition={NOT_ANCHORED}
         contentContainerStyle={styles.content}
         {...refresh}
       />
