@@ -35,6 +35,7 @@ import { YearBars } from './year-bars';
 const PILLS_HEIGHT = 60;
 const BUTTONS_WIDTH = 60;
 const PANEL_MARGIN = 12;
+const PANEL_WIDTH = 400;
 /** With the totals at the usual size of text, so that the map opens where it will stay. */
 const USUAL_FOOT = 150;
 
@@ -64,6 +65,7 @@ export function MapScreen(): ReactNode {
   const covered = selection !== undefined || groupOpen;
   // A wide map has room for its panels in its corners. On a narrow one they take the room that the map had.
   const framedSelection = !wide || selection?.sought ? selection : undefined;
+  const right = wide && framedSelection ? PANEL_WIDTH : groupOpen ? BUTTONS_WIDTH : 0;
   const bottom = wide ? USUAL_FOOT : Math.max(foot, USUAL_FOOT);
   const framedPhotos = isFiltering(filter) || model.airports.length === 0 ? photos.shown : [];
   const focus =
@@ -114,7 +116,7 @@ export function MapScreen(): ReactNode {
         model={replay.moment?.model ?? model}
         focus={focus}
         focusKey={framing.focusKey}
-        inset={{ top: top + PILLS_HEIGHT, bottom, right: groupOpen ? BUTTONS_WIDTH : 0 }}
+        inset={{ top: top + PILLS_HEIGHT, bottom, right }}
         shape={shape}
         playing={replay.playing}
         selection={selection}
@@ -185,7 +187,7 @@ const useStyles = themedStyles((colours) => ({
     bottom: PANEL_MARGIN,
     pointerEvents: 'box-none',
   },
-  panel: { flex: 1, maxWidth: 400 },
+  panel: { flex: 1, maxWidth: PANEL_WIDTH },
   whole: { flex: 1 },
   apart: { justifyContent: 'space-between' },
   firstRun: { maxHeight: '94%', borderRadius: CORNERS.lead, boxShadow: colours.floatShadow },

@@ -15,7 +15,7 @@ import { CORNERS } from '@/theme/tokens';
 const ROW_HEIGHT = 84;
 const SHORT_SCREEN = 700;
 /** The most of the window's height that the flights take. */
-const LIST_SHARE = { short: 0.18, tall: 0.25, wide: 0.5 };
+const LIST_SHARE = { short: 0.18, tall: 0.25, wide: 0.4 };
 
 type Heading = { title: string; subtitle: string; dates?: string };
 
