@@ -27,7 +27,9 @@ const CHANGES_SINCE = `select entity, record from (${ENTITIES.map(
 // An index alone answers this.
 const IS_LONG_READ = `select from (${ENTITIES.map((entity) => `select from ${entity} where user_id = $1 and synced_at > $2`).join(' union all ')}) changes offset ${FEW_ROWS} limit 1`;
 
-const longReads = oneAtATime();
+// Two lanes, so that PostgreSQL can start on one log while another is still on its way here.
+const lanes = [oneAtATime(), oneAtATime()];
+let longReads = 0;
 
 async function eachRow(db: Database, query: pg.QueryConfig, take: (row: Row) => void): Promise<void> {
   const client = await db.connect();
@@ -75,7 +77,7 @@ export async function pullPage(
     const read = (): Promise<void> =>
       eachRow(db, { name: 'changes-since', text: CHANGES_SINCE, values: [userId, since, limit + 1] }, take);
     const isLong = await firstRow(db, { name: 'is-long-read', text: IS_LONG_READ, values: [userId, since] });
-    await (isLong ? longReads(read) : read());
+    await (isLong ? lanes[(longReads += 1) % lanes.length](read) : read());
   }
 
   const cursor = last ? (JSON.parse(last) as AnyRecord).syncedAt : since;

@@ -42,7 +42,8 @@ const push = {
 };
 
 export const syncRoutes: Routes = async (app, services) => {
-  app.get('/sync', { schema: pull }, async (request, reply) => {
+  // Every open device asks twice a minute, so only a failure is worth a line in the log.
+  app.get('/sync', { schema: pull, logLevel: 'warn' }, async (request, reply) => {
     const { since, limit } = request.query;
     return reply
       .type('application/json')
