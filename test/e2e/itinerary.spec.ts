@@ -52,7 +52,17 @@ test('a row held at the edge scrolls the list, and the arrow keys move it back',
 
   const first = handle(page, 'Sight 0');
   const dy = page.viewportSize().height - 30 - (await first.boundingBox()).y;
-  await drag(first, 'mouse', { dy, held: () => expect(button(page, /^Add attraction/)).toBeInViewport() });
+  // The rows make room a few frames behind the scrolling, and a person lets go only once they have.
+  async function untilRoomAtTheEnd() {
+    const end = button(page, /^Add attraction/);
+    await expect(end).toBeInViewport();
+    const rowsToEnd = async () => {
+      const [last, below] = [await handle(page, 'Sight 19').boundingBox(), await end.boundingBox()];
+      return (below.y - last.y) / last.height;
+    };
+    await expect.poll(rowsToEnd).toBeGreaterThan(2);
+  }
+  await drag(first, 'mouse', { dy, held: untilRoomAtTheEnd });
   await expect.poll(place).toBe(19);
 
   await first.focus();
