@@ -4,6 +4,7 @@ import { id, optional, text } from './fields.ts';
 import { userSchema } from './user.ts';
 
 export const CODE_DIGITS = 8;
+export const CODE_MINUTES = 10;
 export const CODE_RESEND_SECONDS = 30;
 /** How long a sign-in counts as proof of who is holding the device. */
 export const FRESH_SIGN_IN_MS = 10 * 60_000;

@@ -1,9 +1,9 @@
+import { MINUTE_MS } from '@godwit/core/calendar';
+import { CODE_MINUTES } from '@godwit/core/records';
 import { z } from 'zod';
 
 import { callAuth } from '@/api/client';
 import { createRemembered } from '@/device/remembered';
-
-export const CODE_MINUTES = 10;
 
 /** A code that has been sent and is waiting to be typed. */
 export type Challenge = { email: string; challengeId: string; sentAt: number };
@@ -22,5 +22,5 @@ export function awaitCode(challenge: Challenge | null): void {
 
 export function forgetExpiredCode(): void {
   const { challenge } = useAwaitedCode.getState();
-  if (challenge && Date.now() - challenge.sentAt > CODE_MINUTES * 60_000) awaitCode(null);
+  if (challenge && Date.now() - challenge.sentAt > CODE_MINUTES * MINUTE_MS) awaitCode(null);
 }

@@ -1,4 +1,4 @@
-import { CODE_DIGITS, CODE_RESEND_SECONDS } from '@godwit/core/records';
+import { CODE_DIGITS, CODE_MINUTES, CODE_RESEND_SECONDS } from '@godwit/core/records';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +12,7 @@ import { TextField } from '@/components/text-field';
 import { useAction } from '@/components/use-action';
 import { FONTS, TYPE } from '@/theme/tokens';
 
-import { type Challenge, CODE_MINUTES, requestCode } from './challenge';
+import { type Challenge, requestCode } from './challenge';
 
 type Props = {
   challenge: Challenge;

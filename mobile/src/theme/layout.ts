@@ -6,8 +6,8 @@ const BREAKPOINTS = { tablet: 768, desktop: 1024, split: 1180 } as const;
 
 const WIDEST_PHONE = 500;
 
-/** It goes by the screen, since a keyboard makes the window short too. */
-function isPhoneOnItsSide(): boolean {
+/** A phone on its side is wide, but too short for a sidebar. This goes by the screen, since a keyboard makes the window short too. */
+function isPhone(): boolean {
   const { width, height } = Dimensions.get('screen');
   return Math.min(width, height) <= WIDEST_PHONE;
 }
@@ -18,10 +18,7 @@ function watchWindow(onChange: () => void): () => void {
 }
 
 export function useIsAtLeast(size: keyof typeof BREAKPOINTS): boolean {
-  return useSyncExternalStore(
-    watchWindow,
-    () => !isPhoneOnItsSide() && Dimensions.get('window').width >= BREAKPOINTS[size],
-  );
+  return useSyncExternalStore(watchWindow, () => !isPhone() && Dimensions.get('window').width >= BREAKPOINTS[size]);
 }
 
 /** A wide browser window, where navigation moves to the side and forms open as dialogs. */

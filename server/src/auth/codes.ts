@@ -1,6 +1,6 @@
 import { randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
 
-import { CODE_DIGITS, CODE_RESEND_SECONDS, RefusedError } from '@godwit/core/records';
+import { CODE_DIGITS, CODE_MINUTES, CODE_RESEND_SECONDS, RefusedError } from '@godwit/core/records';
 
 import { firstRow, transaction } from '../db/pool.ts';
 import { rateLimited, unavailable } from '../http/errors.ts';
@@ -8,7 +8,6 @@ import type { Mail } from '../mail/mailer.ts';
 import type { Services } from '../services.ts';
 import { type Allowance, refund, spend } from './counters.ts';
 
-const CODE_MINUTES = 10;
 const GUESSES_PER_CODE = 5;
 
 function codeMail(to: string, code: string): Mail {
