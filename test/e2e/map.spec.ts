@@ -3,8 +3,8 @@ import sharp from 'sharp';
 
 import { button, expect, field, shown, test } from '../support/browser.ts';
 import { WIDE } from '../support/chromium.ts';
+import { slideAlong } from '../support/dragging.ts';
 import { flight } from '../support/flights.ts';
-import { slideAlong } from '../support/sliding.ts';
 
 const [NAVY, AMBER] = [
   [43, 90, 140],
@@ -267,7 +267,7 @@ test.describe('with fingers', () => {
     await saveFlights(traveller, ['2005-01-01 LHR CDG', '2014-01-01 LHR FCO', ...THERE_AND_BACK]);
     await start();
     const bar = (year) => page.getByRole('radio', { name: new RegExp(`^${year}`) });
-    await slideAlong(page, bar(2005), bar(2024));
+    await slideAlong(bar(2005), bar(2024));
     await expect(bar(2024)).toBeChecked();
     await expect(total(page, '2 flights')).toBeVisible();
   });

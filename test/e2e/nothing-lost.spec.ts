@@ -3,6 +3,7 @@ import { button, expect, field, shown, test } from '../support/browser.ts';
 import { WIDE } from '../support/chromium.ts';
 import { pressAndHold } from '../support/dragging.ts';
 import { flight } from '../support/flights.ts';
+import { shareList } from '../support/travellers.ts';
 
 const JAPAN = { name: 'Japan', startDate: '2025-11-09', endDate: '2025-11-23' };
 const KYOTO = { order: 1, city: 'Kyoto', lat: 35, lon: 135.8, arrive: '2025-11-10', depart: '2025-11-14' };
@@ -96,7 +97,7 @@ test('a sheet that holds typed text stays open after a tap beside it', async ({ 
 
 test('a visitor’s double click removes one item, and a refused name stays', async ({ page, traveller }) => {
   const list = await listOf(traveller, 'Hat', 'Boots', 'Map');
-  const { url } = await (await traveller.call('POST', `/checklists/${list.id}/share`)).json();
+  const { url } = await shareList(traveller, list.id);
   await page.goto(url);
   await button(page, /Hat/).dblclick();
   await field(page, 'Rename Map').fill('m'.repeat(201));

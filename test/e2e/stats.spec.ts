@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
 import { button, expect, shown, test } from '../support/browser.ts';
+import { slideAlong } from '../support/dragging.ts';
 import { flight } from '../support/flights.ts';
-import { slideAlong } from '../support/sliding.ts';
 
 test.beforeEach(async ({ start, traveller }) => {
   const onBoard = { airlineName: 'Wright & Sons 100%', cabin: 'business', seatPosition: 'aisle', reason: 'work' };
@@ -70,7 +70,7 @@ test.describe('with fingers', () => {
   test('sliding along narrow bars picks a month, and the row beneath opens it', async ({ page }) => {
     await page.getByRole('radio', { name: '2022' }).click();
     await expect(button(page, /^June 2022 · 2 flights/)).toBeVisible();
-    await slideAlong(page, button(page, 'November 2022, 0 flights'), button(page, 'May 2022, 1 flight'));
+    await slideAlong(button(page, 'November 2022, 0 flights'), button(page, 'May 2022, 1 flight'));
     await button(page, /^May 2022 · 1 flight/).click();
     await expect(page.getByRole('heading', { name: 'May 2022' })).toBeVisible();
   });

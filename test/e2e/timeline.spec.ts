@@ -81,10 +81,12 @@ test('a long log mounts few rows, jumps to a year, sticks its month and keeps it
     ),
   );
   await middle.hover();
+  // A row under the mouse is narrower, to make room for its menu.
+  await page.mouse.move(0, 0);
   const before = await middle.boundingBox();
   await middle.click();
   await button(page, 'Back').click();
-  await expect.poll(() => middle.boundingBox()).toMatchObject({ x: before.x, y: before.y, height: before.height });
+  await expect.poll(() => middle.boundingBox()).toEqual(before);
 });
 
 test('a long press offers edit, return, fly again and delete', async ({ page, start, traveller }) => {

@@ -48,3 +48,9 @@ export async function pressAndHold(locator, opened) {
   await opened.waitFor();
   await finger.up();
 }
+
+/** Slides one finger sideways, from the middle of one element to the middle of another. */
+export async function slideAlong(from, to) {
+  await reachFor(from);
+  await drag(from, 'touch', { dx: (await middleOf(to)).x - (await middleOf(from)).x });
+}
